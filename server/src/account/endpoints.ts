@@ -10,6 +10,7 @@ export const accountEndpoints = {
     path: '/account',
     summary: 'Gives the user, entitlement, tier limits and assistant usage',
     access: 'user',
+    allowsArchivedDriver: true,
     status: 200,
     response: accountSchema,
   },
@@ -18,6 +19,7 @@ export const accountEndpoints = {
     path: '/account',
     summary: 'Changes the name, the time zone (owner only) or the password',
     access: 'user',
+    allowsArchivedDriver: true,
     body: z.object({
       name: nameSchema.optional(),
       timeZone: timeZoneSchema.optional(),
@@ -37,6 +39,7 @@ export const accountEndpoints = {
     path: '/account',
     summary: "Deletes the account; for an owner, the whole fleet's data",
     access: 'user',
+    allowsArchivedDriver: true,
     status: 204,
   },
 } as const satisfies Record<string, Endpoint>;

@@ -86,6 +86,7 @@ export const authEndpoints = {
     path: '/auth/logout',
     summary: "Revokes the caller's token",
     access: 'user',
+    allowsArchivedDriver: true,
     status: 204,
   },
 } as const satisfies Record<string, Endpoint>;

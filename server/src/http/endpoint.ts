@@ -8,9 +8,13 @@ export interface Endpoint {
   path: string;
   summary: string;
   access: 'public' | 'user' | 'owner';
+  /** An archived driver is refused with `access_revoked` unless this is set. */
+  allowsArchivedDriver?: boolean;
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType;
+  /** The size limit of a JSON body; 100 kB by default. */
+  maxBodyBytes?: number;
   /** The request body is multipart form data with one field, `file`. */
   hasFileUpload?: boolean;
   status: 200 | 201 | 202 | 204;

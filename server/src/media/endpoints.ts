@@ -10,6 +10,7 @@ export const mediaEndpoints = {
     path: '/media',
     summary: 'Stores a JPEG, PDF or audio file, judged by content',
     access: 'user',
+    allowsArchivedDriver: true,
     hasFileUpload: true,
     status: 201,
     response: z.object({ storageKey: idSchema }),

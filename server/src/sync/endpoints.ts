@@ -52,6 +52,8 @@ export const syncEndpoints = {
     path: '/sync',
     summary: 'Applies changes, parents first; an invalid change is rejected alone',
     access: 'user',
+    allowsArchivedDriver: true,
+    maxBodyBytes: 32 * 1024 * 1024,
     body: z.object({
       changes: z.array(z.unknown().describe('A `Change`, validated on its own.')).max(LIMITS.maxChangesPerPush),
     }),

@@ -28,6 +28,7 @@ export const trackingEndpoints = {
     path: '/track-batches',
     summary: "Stores immutable batches of track points of the caller's own trips",
     access: 'user',
+    maxBodyBytes: 2 * 1024 * 1024,
     body: z.object({ batches: z.array(trackBatchSchema).max(LIMITS.maxTrackBatchesPerPush) }),
     status: 200,
     response: z.object({

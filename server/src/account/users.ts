@@ -1,0 +1,35 @@
+import { eq } from 'drizzle-orm';
+import type { QueryExecutor } from '../database/client.ts';
+import { ApiError } from '../http/api-error.ts';
+import type { User } from './schemas.ts';
+import { fleets, users } from './tables.ts';
+
+export type UserRow = typeof users.$inferSelect;
+
+export async function findUserByEmail(executor: QueryExecutor, email: string): Promise<UserRow | undefined> {
+  const [user] = await executor.select().from(users).where(eq(users.email, email));
+  return user;
+}
+
+/** Gives the user as the API shows it. */
+export async function loadUser(executor: QueryExecutor, userId: string): Promise<User> {
+  const [row] = await executor
+    .select({ user: users, timeZone: fleets.timeZone })
+    .from(users)
+    .innerJoin(fleets, eq(fleets.ownerId, users.ownerId))
+    .where(eq(users.id, userId));
+  if (!row) throw new ApiError('account_deleted', 'The account was deleted');
+  const { user, timeZone } = row;
+  const isOwner = user.id === user.ownerId;
+  return {
+    id: user.id,
+    email: user.email,
+    name: user.name,
+    role: isOwner ? 'owner' : 'driver',
+    ownerId: isOwner ? null : user.ownerId,
+    driverId: user.driverId,
+    timeZone,
+    hasPassword: user.passwordHash !== null,
+    createdAt: user.createdAt.toISOString(),
+  };
+}
