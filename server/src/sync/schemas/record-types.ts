@@ -41,3 +41,6 @@ export type RecordType = keyof typeof RECORD_SCHEMAS;
 
 export const RECORD_TYPES = Object.keys(RECORD_SCHEMAS) as RecordType[];
 export const recordTypeSchema = z.enum(RECORD_TYPES).meta({ id: 'RecordType' });
+
+/** What a phone pushes for a record type. */
+export type RecordData<Type extends RecordType> = z.infer<(typeof RECORD_SCHEMAS)[Type]['data']>;
