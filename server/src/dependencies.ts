@@ -1,6 +1,10 @@
 import type { Logger } from 'pino';
+import type { DocumentReader } from './assistant/documents/document-reader.ts';
+import type { Transcriber } from './assistant/transcription/transcriber.ts';
 import type { Database } from './database/client.ts';
 import type { Mailer } from './mail/mailer.ts';
+import type { MediaStore } from './media/media-store.ts';
+import type { RouteCalculator } from './routing/route-calculator.ts';
 
 export interface AppSettings {
   /** Keys the HMACs of one-time codes and rate-limit keys. */
@@ -16,4 +20,8 @@ export interface Dependencies {
   logger: Logger;
   database: Database;
   mailer: Mailer;
+  mediaStore: MediaStore;
+  calculateRoute: RouteCalculator;
+  transcribe: Transcriber;
+  documentReader: DocumentReader;
 }

@@ -15,13 +15,13 @@ const MIME_BY_DETECTED_EXTENSION: Record<string, MediaMime> = {
 
 /** Judges by content alone: a client's file name and declared type are not trusted. */
 export async function detectMediaMime(content: Buffer): Promise<MediaMime> {
-  if (content.length === 0) throw new ApiError('empty_file', 'file must not be empty');
+  if (content.length === 0) throw new ApiError('empty_file', 'file: must not be empty');
 
   const fileType = await fileTypeFromBuffer(content);
   const mime = fileType && MIME_BY_DETECTED_EXTENSION[fileType.ext];
   if (!mime) {
     const received = fileType?.mime ?? 'an unknown type';
-    throw new ApiError('unsupported_media', `file must be JPEG, PDF, M4A or WebM, received ${received}`);
+    throw new ApiError('unsupported_media', `file: must be JPEG, PDF, M4A or WebM, received ${received}`);
   }
   return mime;
 }

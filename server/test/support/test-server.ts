@@ -1,9 +1,13 @@
 import { once } from 'node:events';
 import supertest from 'supertest';
 import { afterAll, beforeAll } from 'vitest';
+import { transcribeSimulated } from '../../dev/simulated-transcriber.ts';
 import { createApp } from '../../src/app.ts';
+import { createDocumentReader } from '../../src/assistant/documents/document-reader.ts';
 import { createDatabase } from '../../src/database/client.ts';
 import { createLogger } from '../../src/logger.ts';
+import { estimateRoute } from '../../src/routing/estimate-route.ts';
+import { createMemoryMediaStore } from './memory-media-store.ts';
 import { createTestDatabase } from './test-database.ts';
 
 /**
@@ -20,6 +24,10 @@ export async function startTestServer({ databaseUrl: existingDatabaseUrl, settin
     logger,
     database,
     mailer: { sendMail: async (message) => void sentMails.push(message) },
+    mediaStore: createMemoryMediaStore(),
+    calculateRoute: estimateRoute,
+    transcribe: transcribeSimulated,
+    documentReader: createDocumentReader(),
     ...overrides,
   };
   const httpServer = createApp(dependencies).listen(0, '127.0.0.1');
@@ -37,6 +45,7 @@ export async function startTestServer({ databaseUrl: existingDatabaseUrl, settin
     async stop() {
       httpServer.close();
       httpServer.closeAllConnections();
+      await dependencies.documentReader.close();
       await database.$client.end();
     },
   };
