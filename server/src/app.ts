@@ -1,8 +1,10 @@
 import compression from 'compression';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
+import { createAccountRoutes } from './account/routes.ts';
 import { createAuthenticator } from './auth/authenticator.ts';
 import { createAuthRoutes } from './auth/routes.ts';
+import { createCityRoutes } from './cities/routes.ts';
 import type { Dependencies } from './dependencies.ts';
 import { createHealthRoutes } from './health/routes.ts';
 import { ApiError } from './http/api-error.ts';
@@ -10,12 +12,18 @@ import { createErrorMiddleware } from './http/error-middleware.ts';
 import { createRequestLogging } from './http/request-logging.ts';
 import type { Route } from './http/route.ts';
 import { createRouter } from './http/router.ts';
+import { createMediaRoutes } from './media/routes.ts';
+import { createRoutingRoutes } from './routing/routes.ts';
 
 function createFeatureRoutes(dependencies: Dependencies): Route[] {
   return [
     // One line per feature directory.
     ...createHealthRoutes(dependencies),
     ...createAuthRoutes(dependencies),
+    ...createAccountRoutes(dependencies),
+    ...createMediaRoutes(dependencies),
+    ...createRoutingRoutes(dependencies),
+    ...createCityRoutes(),
   ];
 }
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Transaction } from '../database/client.ts';
 import { ApiError } from '../http/api-error.ts';
+import { createFleetDefaults } from '../sync/fleet-defaults.ts';
 import { fleets, users } from './tables.ts';
 
 interface NewOwner {
@@ -21,5 +22,6 @@ export async function createOwner(transaction: Transaction, { timeZone, ...user 
     .values({ ...user, id: ownerId, ownerId, driverId })
     .onConflictDoNothing({ target: users.email });
   if (rowCount === 0) throw new ApiError('email_taken', 'email: already has an account');
+  await createFleetDefaults(transaction, { ownerId, driverId, name: user.name });
   return ownerId;
 }

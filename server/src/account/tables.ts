@@ -21,6 +21,8 @@ export const users = pgTable(
     emailVerifiedAt: timestamp({ withTimezone: true }),
     name: text().notNull(),
     passwordHash: text(),
+    /** The consumed code with which a driver joined; it makes a retry of that request succeed. */
+    acceptedInviteCode: text(),
     createdAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
   },
   (table) => [index().on(table.ownerId)],

@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import type { QueryExecutor } from '../database/client.ts';
+import type { QueryExecutor, Transaction } from '../database/client.ts';
 import { ApiError } from '../http/api-error.ts';
 import type { User } from './schemas.ts';
 import { fleets, users } from './tables.ts';
@@ -8,6 +8,12 @@ export type UserRow = typeof users.$inferSelect;
 
 export async function findUserByEmail(executor: QueryExecutor, email: string): Promise<UserRow | undefined> {
   const [user] = await executor.select().from(users).where(eq(users.email, email));
+  return user;
+}
+
+/** Serializes changes to the user's password and sessions. Take the fleet's lock first when both are needed. */
+export async function lockUser(transaction: Transaction, userId: string): Promise<UserRow | undefined> {
+  const [user] = await transaction.select().from(users).where(eq(users.id, userId)).for('no key update');
   return user;
 }
 

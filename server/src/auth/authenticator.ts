@@ -1,11 +1,12 @@
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { fleets, users } from '../account/tables.ts';
 import type { Database } from '../database/client.ts';
 import { isProColumn } from '../entitlements/entitlements.ts';
 import { entitlements } from '../entitlements/tables.ts';
 import { ApiError } from '../http/api-error.ts';
+import { drivers } from '../sync/tables.ts';
 import type { Actor } from './actor.ts';
-import { calculateSessionExpiry, hashToken } from './sessions.ts';
+import { calculateSessionExpiry, hashToken, isSessionActive } from './sessions.ts';
 import { deletedAccountTokens, sessions } from './tables.ts';
 
 /** Resolves an Authorization header to its caller, or rejects with `unauthenticated` or `account_deleted`. */
@@ -40,13 +41,14 @@ export function createAuthenticator(database: Database): Authenticator {
       driverId: users.driverId,
       timeZone: fleets.timeZone,
       pro: isProColumn,
-      archivedAt: sql<Date | null>`null`,
+      archivedAt: drivers.archivedAt,
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .innerJoin(fleets, eq(fleets.ownerId, users.ownerId))
+    .leftJoin(drivers, and(eq(drivers.ownerId, users.ownerId), eq(drivers.id, users.driverId)))
     .leftJoin(entitlements, eq(entitlements.ownerId, users.ownerId))
-    .where(and(eq(sessions.tokenHash, sql.placeholder('tokenHash')), gt(sessions.expiresAt, sql`now()`)))
+    .where(and(eq(sessions.tokenHash, sql.placeholder('tokenHash')), isSessionActive))
     .prepare('authenticate');
 
   return async (authorizationHeader) => {
@@ -59,6 +61,11 @@ export function createAuthenticator(database: Database): Authenticator {
     const { expiresAt, archivedAt, ...caller } = session;
     await renewSession(database, tokenHash, expiresAt);
     const isOwner = caller.userId === caller.ownerId;
-    return { ...caller, tokenHash, role: isOwner ? 'owner' : 'driver', archivedAt: isOwner ? null : archivedAt };
+    return {
+      ...caller,
+      tokenHash,
+      role: isOwner ? 'owner' : 'driver',
+      archivedAt: !isOwner && archivedAt ? new Date(archivedAt) : null,
+    };
   };
 }

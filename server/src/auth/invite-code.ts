@@ -14,3 +14,11 @@ export function createInviteCode(): string {
 export function calculateInviteExpiry(createdAt: Date): Date {
   return new Date(createdAt.getTime() + INVITE_LIFETIME_MS);
 }
+
+/** Accepts a code as typed or pasted: in any case, with spaces, hyphens or other separators. */
+export function normalizeInviteCode(typedCode: string): string {
+  return typedCode
+    .normalize('NFKC')
+    .toUpperCase()
+    .replaceAll(/[^A-Z0-9]/g, '');
+}

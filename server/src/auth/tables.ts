@@ -1,4 +1,4 @@
-import { bigint, index, integer, pgTable, text, timestamp, varchar } from 'drizzle-orm/pg-core';
+import { bigint, boolean, index, integer, pgTable, text, timestamp, varchar } from 'drizzle-orm/pg-core';
 import { users } from '../account/tables.ts';
 
 export const sessions = pgTable(
@@ -9,6 +9,8 @@ export const sessions = pgTable(
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
     expiresAt: timestamp({ withTimezone: true }).notNull(),
+    /** A revoked session keeps its row, so that its phone still learns of a later account deletion. */
+    isRevoked: boolean().notNull().default(false),
     /** Set when the session was opened with a one-time code. */
     codeVerifiedAt: timestamp({ withTimezone: true }),
   },

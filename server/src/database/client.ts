@@ -1,13 +1,12 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { CONNECTION_TIMEOUT_MS } from './connect-client.ts';
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 /** Accepted by queries that run either alone or inside a transaction. */
 export type QueryExecutor = Database | Transaction;
-
-const CONNECTION_TIMEOUT_MS = 10_000;
 
 export function createDatabase(databaseUrl: string, logger: Logger): Database {
   const pool = new pg.Pool({ connectionString: databaseUrl, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });

@@ -39,6 +39,8 @@ function createAccessGuard(endpoint: Endpoint, authenticate: Authenticator): Req
 
 function createRequestHandler({ endpoint, handle }: Route): RequestHandler {
   return async (request, response) => {
+    // A phone's HTTP cache would otherwise keep account data on disk after sign-out.
+    response.set('Cache-Control', 'no-store');
     const result = await handle({
       params: parseInput(endpoint.params, request.params, 'params'),
       query: parseInput(endpoint.query, request.query, 'query'),

@@ -1,10 +1,11 @@
 import { randomBytes } from 'node:crypto';
 import { DEFAULT_DATABASE_URL, replaceDatabaseName, runMaintenanceQuery } from '../../dev/database.ts';
+import { loadEnvironment } from '../../src/config.ts';
 import { migrateDatabase } from '../../src/database/migrate.ts';
 
 /** Migrates one template database per run. Test databases share its name as a prefix and are dropped with it. */
 export default async function setUpTemplateDatabase(project) {
-  const serverUrl = process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL;
+  const serverUrl = loadEnvironment().DATABASE_URL || DEFAULT_DATABASE_URL;
   const templateName = `trecho_test_${randomBytes(6).toString('hex')}`;
   await runMaintenanceQuery(serverUrl, `create database ${templateName}`);
   await migrateDatabase(replaceDatabaseName(serverUrl, templateName));

@@ -1,0 +1,15 @@
+import { deleteExpiredCredentials } from '../auth/expired-credentials.ts';
+import type { Dependencies } from '../dependencies.ts';
+import { sweepMedia } from '../media/delete-unused-media.ts';
+
+interface ScheduledJob {
+  name: string;
+  /** In UTC. */
+  cron: string;
+  run(dependencies: Dependencies): Promise<unknown>;
+}
+
+export const SCHEDULED_JOBS: ScheduledJob[] = [
+  { name: 'delete-expired-credentials', cron: '7 * * * *', run: ({ database }) => deleteExpiredCredentials(database) },
+  { name: 'sweep-media', cron: '*/15 * * * *', run: sweepMedia },
+];

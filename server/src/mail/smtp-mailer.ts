@@ -1,0 +1,20 @@
+import { createTransport } from 'nodemailer';
+import type { Mailer } from './mailer.ts';
+
+/** Below the app's 15 s request timeout, so that the app receives the error code. */
+const SMTP_TIMEOUT_MS = 6_000;
+
+export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
+  const transport = createTransport({
+    url: smtpUrl,
+    dnsTimeout: SMTP_TIMEOUT_MS,
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
+  });
+  return {
+    async sendMail(message) {
+      await transport.sendMail({ ...message, from, headers: { 'Auto-Submitted': 'auto-generated' } });
+    },
+  };
+}
