@@ -9,8 +9,8 @@ import { getLocalDateTime } from './time-zone';
 const LOCALES = { 'pt-BR': ptBR, en: enUS };
 
 const PATTERNS = {
-  'pt-BR': { day: 'd MMM', dayWithYear: 'd MMM yyyy', numeric: 'dd/MM/yyyy', weekday: 'EEE' },
-  en: { day: 'MMM d', dayWithYear: 'MMM d, yyyy', numeric: 'yyyy-MM-dd', weekday: 'EEEE' },
+  'pt-BR': { day: 'd MMM', dayWithYear: 'd MMM yyyy', weekday: 'EEE' },
+  en: { day: 'MMM d', dayWithYear: 'MMM d, yyyy', weekday: 'EEEE' },
 };
 
 function formatKey(dayOrMonthKey: string, pattern: string, language: Language): string {
@@ -29,7 +29,7 @@ export function formatFullDate(dayKey: string, language: Language): string {
 
 /** "08/01/2027" or "2027-01-08": forms that no reader or spreadsheet takes for 1 August. */
 export function formatNumericDate(dayKey: string, language: Language): string {
-  return formatKey(dayKey, PATTERNS[language].numeric, language);
+  return language === 'en' ? dayKey : dayKey.split('-').reverse().join('/');
 }
 
 /** "8 jan" or "Jan 8", with the year when it is not that of `todayKey`. */
