@@ -1,0 +1,4 @@
+import { registerApp } from '@/register-app';
+import { createPhoneServices } from '@/services/phone/create-phone-services';
+
+registerApp(createPhoneServices());
