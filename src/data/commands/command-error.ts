@@ -1,0 +1,12 @@
+type CommandErrorCode = 'record_deleted' | 'record_in_use' | 'read_only';
+
+/** A command that changed nothing. A failed storage write throws `StorageWriteError` instead. */
+export class CommandError extends Error {
+  constructor(
+    readonly code: CommandErrorCode,
+    message: string,
+  ) {
+    super(message);
+    this.name = 'CommandError';
+  }
+}

@@ -1,0 +1,33 @@
+export interface RecordIndex<Item> {
+  add(record: Item): void;
+  remove(record: Item): void;
+}
+
+/** The records of one type, in memory, with the indexes that follow them. */
+export class RecordTable<Item> {
+  private readonly recordsById = new Map<string, Item>();
+  private cachedList: readonly Item[] | null = null;
+
+  constructor(private readonly indexes: RecordIndex<Item>[] = []) {}
+
+  get(id: string): Item | undefined {
+    return this.recordsById.get(id);
+  }
+
+  list(): readonly Item[] {
+    this.cachedList ??= [...this.recordsById.values()];
+    return this.cachedList;
+  }
+
+  set(id: string, record: Item | undefined): void {
+    const previousRecord = this.recordsById.get(id);
+    if (record === previousRecord) return;
+    if (record) this.recordsById.set(id, record);
+    else this.recordsById.delete(id);
+    for (const index of this.indexes) {
+      if (previousRecord) index.remove(previousRecord);
+      if (record) index.add(record);
+    }
+    this.cachedList = null;
+  }
+}
