@@ -1,5 +1,17 @@
 import type { ExtractedEntry } from '../../extracted-entry.ts';
+import { createRows, type Row } from '../layout/rows.ts';
 import type { TextPage } from '../layout/text-box.ts';
+import { extractAmountCents, findTotals } from './amount.ts';
+import { chooseExpenseCategory, chooseRevenueCategory } from './category.ts';
+import { findAccessKey } from './document-keys.ts';
+import { classifyDocument, type DocumentType } from './document-type.ts';
+import { extractDirection, extractPaymentType } from './entry-direction.ts';
+import { extractLiters, extractOdometerKm } from './fuel-details.ts';
+import { extractIssueDate } from './issue-date.ts';
+import { extractCity } from './issuer.ts';
+import { formatName } from './party-names.ts';
+import { findAmounts } from './printed-amounts.ts';
+import { createReceiptKey, findCnpj } from './receipt-key.ts';
 
 export interface ReceiptContext {
   /** yyyy-MM-dd in the account's time zone. */
@@ -8,11 +20,56 @@ export interface ReceiptContext {
   accountName: string;
 }
 
-export function extractEntries(pages: TextPage[], _context: ReceiptContext): ExtractedEntry[] {
-  const text = pages.flatMap((page) => page.map((box) => box.text)).join(' ');
-  const total = /(?:TOTAL|PAGAR)\D{0,8}(\d[\d.]*,\d\d)/i.exec(text)?.[1];
-  if (total === undefined) return [];
-  const amountCents = Number(total.replace(/\D/g, ''));
-  const categoryId = /DIESEL/i.test(text) ? 'fuel' : 'other';
-  return [{ kind: 'expense', categoryId, amountCents, date: null, time: null, city: null, liters: null, note: '' }];
+/** Starts a document at each page that has an access key of its own, other than the previous document's. */
+function splitDocuments(pages: TextPage[]): TextPage[][] {
+  if (pages.length === 1) return [pages];
+  const documents: { accessKey: string | null; pages: TextPage[] }[] = [];
+  for (const page of pages) {
+    const rows = createRows([page]);
+    const accessKey = findAccessKey(rows);
+    const current = documents.at(-1);
+    const hasAnotherKey = accessKey !== null && current?.accessKey && accessKey !== current.accessKey;
+    // A continuation page may list the keys of other documents, but has no total.
+    if (!current || (hasAnotherKey && findTotals(rows, classifyDocument(rows) ?? 'unknown').length > 0)) {
+      documents.push({ accessKey, pages: [page] });
+    } else {
+      current.pages.push(page);
+    }
+  }
+  return documents.map((document) => document.pages);
+}
+
+function isReceipt(rows: Row[], type: DocumentType): boolean {
+  const hasAmounts = rows.some((row) => findAmounts(row.cells).length > 0);
+  if (type !== 'unknown') return hasAmounts || extractAmountCents(rows, type) !== null;
+  return hasAmounts && (findCnpj(rows) !== null || findTotals(rows, type).length > 0);
+}
+
+function extractEntry(rows: Row[], type: DocumentType, { today, accountName }: ReceiptContext): ExtractedEntry {
+  const { kind, partyName } = extractDirection(rows, type, accountName);
+  const paymentType =
+    kind === 'revenue' && (type === 'transfer' || type === 'recibo') ? extractPaymentType(rows) : undefined;
+  const revenueCategoryId = paymentType ? 'freight' : chooseRevenueCategory(rows, type, accountName);
+  const categoryId = kind === 'revenue' ? revenueCategoryId : chooseExpenseCategory(rows, type, partyName);
+  const entry: ExtractedEntry = {
+    kind,
+    categoryId,
+    amountCents: extractAmountCents(rows, type),
+    ...extractIssueDate(rows, type, today),
+    city: extractCity(rows, type),
+    liters: categoryId === 'fuel' ? extractLiters(rows) : null,
+    note: formatName(partyName),
+    odometerKm: categoryId === 'fuel' || categoryId === 'maintenance' ? extractOdometerKm(rows) : undefined,
+    paymentType,
+  };
+  return { ...entry, receiptKey: createReceiptKey(rows, type, entry) };
+}
+
+/** Returns one entry for each receipt in `pages`. */
+export function extractEntries(pages: TextPage[], context: ReceiptContext): ExtractedEntry[] {
+  return splitDocuments(pages).flatMap((documentPages) => {
+    const rows = createRows(documentPages);
+    const type = classifyDocument(rows);
+    return type !== null && isReceipt(rows, type) ? [extractEntry(rows, type, context)] : [];
+  });
 }

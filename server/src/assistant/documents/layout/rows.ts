@@ -1,0 +1,90 @@
+import { foldText } from '../../../text/fold-text.ts';
+import { createSkeleton, findPhrase, type Skeleton } from './phrase-search.ts';
+import type { TextBox, TextPage } from './text-box.ts';
+
+/** Neighbouring boxes of one row with no column gap between them. */
+export interface Cell extends TextBox {
+  /** `text` in lower case and without accents, index for index. */
+  foldedText: string;
+  skeleton: Skeleton;
+  rowIndex: number;
+}
+
+export interface Row {
+  cells: Cell[];
+  /** The cells' folded text, separated by tabs. */
+  foldedText: string;
+  skeleton: Skeleton;
+}
+
+/** Distances in text heights. */
+const MAX_ROW_OFFSET = 0.5;
+const MAX_WORD_GAP = 0.55;
+
+function overlapsHorizontally(first: TextBox, second: TextBox): boolean {
+  const overlap = Math.min(first.right, second.right) - Math.max(first.left, second.left);
+  return overlap > Math.min(first.right - first.left, second.right - second.left) / 2;
+}
+
+function belongsToRow(box: TextBox, row: TextBox[]): boolean {
+  const centerY = row.reduce((sum, member) => sum + member.centerY, 0) / row.length;
+  const height = (box.height + Math.min(...row.map((member) => member.height))) / 2;
+  return box.centerY - centerY < height * MAX_ROW_OFFSET && !row.some((member) => overlapsHorizontally(member, box));
+}
+
+/** PDF generators imitate bold type by printing a text twice. */
+function isOverprint(box: TextBox, row: TextBox[]): boolean {
+  return row.some(
+    (member) =>
+      member.text === box.text && Math.hypot(member.left - box.left, member.centerY - box.centerY) < box.height / 4,
+  );
+}
+
+function groupBoxes(page: TextPage): TextBox[][] {
+  const rows: TextBox[][] = [];
+  for (const box of page.toSorted((first, second) => first.centerY - second.centerY)) {
+    const row = rows.at(-1) ?? [];
+    if (isOverprint(box, row)) continue;
+    if (row.length > 0 && belongsToRow(box, row)) row.push(box);
+    else rows.push([box]);
+  }
+  return rows;
+}
+
+function mergeWords(boxes: TextBox[]): TextBox[] {
+  const merged: TextBox[] = [];
+  for (const box of boxes.toSorted((first, second) => first.left - second.left)) {
+    const previous = merged.at(-1);
+    if (previous && box.left - previous.right < Math.min(box.height, previous.height) * MAX_WORD_GAP) {
+      previous.text += ` ${box.text}`;
+      previous.right = box.right;
+      previous.digitConfidence = Math.min(previous.digitConfidence, box.digitConfidence);
+    } else {
+      merged.push({ ...box });
+    }
+  }
+  return merged;
+}
+
+function createCell(box: TextBox, rowIndex: number): Cell {
+  const text = box.text.replace(/\s+/g, ' ').trim();
+  const foldedText = text.toLowerCase().replace(/[^ -~]/g, (character) => foldText(character)[0] ?? ' ');
+  return { ...box, text, foldedText, skeleton: createSkeleton(foldedText), rowIndex };
+}
+
+/** Returns the rows of all pages in reading order. */
+export function createRows(pages: TextPage[]): Row[] {
+  return pages.flatMap(groupBoxes).map((boxes, rowIndex) => {
+    const cells = mergeWords(boxes).map((box) => createCell(box, rowIndex));
+    const foldedText = cells.map((cell) => cell.foldedText).join('\t');
+    return { cells, foldedText, skeleton: createSkeleton(foldedText) };
+  });
+}
+
+export function containsPhrase({ skeleton }: Row | Cell, phrases: readonly string[]): boolean {
+  return phrases.some((phrase) => findPhrase(skeleton, phrase).length > 0);
+}
+
+export function joinRows(rows: Row[]): string {
+  return rows.map((row) => row.foldedText).join('\n');
+}
