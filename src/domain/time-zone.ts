@@ -4,6 +4,14 @@ import { DAY_MS } from './calendar';
 // The offset is therefore derived from numeric date fields.
 
 const WEEK_MS = 7 * DAY_MS;
+const NUMERIC_FIELDS = {
+  year: 'numeric',
+  month: '2-digit',
+  day: '2-digit',
+  hour: '2-digit',
+  minute: '2-digit',
+  hour12: false,
+} as const;
 
 interface ZoneCache {
   formatter: Intl.DateTimeFormat;
@@ -12,19 +20,19 @@ interface ZoneCache {
 
 const cacheByTimeZone = new Map<string, ZoneCache>();
 
+function createFormatter(timeZone: string): Intl.DateTimeFormat {
+  try {
+    return new Intl.DateTimeFormat('en-US', { ...NUMERIC_FIELDS, timeZone });
+  } catch {
+    // Hermes on iOS rejects valid aliases such as "Brazil/East". The phone's own zone is the closest substitute.
+    return new Intl.DateTimeFormat('en-US', NUMERIC_FIELDS);
+  }
+}
+
 function getZoneCache(timeZone: string): ZoneCache {
   let cache = cacheByTimeZone.get(timeZone);
   if (!cache) {
-    const formatter = new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      year: 'numeric',
-      month: '2-digit',
-      day: '2-digit',
-      hour: '2-digit',
-      minute: '2-digit',
-      hour12: false,
-    });
-    cache = { formatter, offsetMsByWeek: new Map() };
+    cache = { formatter: createFormatter(timeZone), offsetMsByWeek: new Map() };
     cacheByTimeZone.set(timeZone, cache);
   }
   return cache;
