@@ -1,0 +1,33 @@
+import { maxBy } from 'es-toolkit';
+import { filterTerms, type Term } from '../terms/term.ts';
+
+/** Rounds half up. `toPrecision` first removes the binary error that would turn 100.5 into 100.4999. */
+function convertToCents(value: number): number {
+  return Math.round(Number((value * 100).toPrecision(13)));
+}
+
+function multiplyUnitPrice(terms: Term[]): number | undefined {
+  const [price] = filterTerms(terms, 'literPrice', 'unitPrice');
+  if (!price) return undefined;
+  const quantities = filterTerms(terms, 'quantity');
+  const quantity =
+    filterTerms(terms, 'liters')[0] ?? quantities.findLast(({ start }) => start < price.start) ?? quantities[0];
+  if (quantity) return quantity.value * price.value;
+  return price.type === 'unitPrice' ? price.value : undefined;
+}
+
+/** "70% do frete de 10 mil" is a share of the only amount stated. */
+function readFallbackAmount(terms: Term[]): number | undefined {
+  const fallback = maxBy(filterTerms(terms, 'fallbackAmount'), ({ value }) => value);
+  const [percentage] = filterTerms(terms, 'percentage');
+  return fallback && fallback.value * (percentage ? percentage.value / 100 : 1);
+}
+
+/** A stated amount wins over quantity × price. Of several amounts, one with a currency wins, then the largest. */
+export function calculateAmountCents(terms: Term[]): number | null {
+  const amounts = filterTerms(terms, 'amount');
+  const withCurrency = amounts.filter((amount) => amount.hasCurrency);
+  const stated = maxBy(withCurrency.length > 0 ? withCurrency : amounts, ({ value }) => value);
+  const value = stated?.value ?? multiplyUnitPrice(terms) ?? readFallbackAmount(terms);
+  return value === undefined ? null : convertToCents(value);
+}

@@ -1,0 +1,64 @@
+import { filterTerms, hasTerm, SUBJECT_PRIORITY, type Term } from '../terms/term.ts';
+import { STOP_WORDS } from '../vocabulary/common-words.ts';
+import { isBoundary, isValue } from './split-segments.ts';
+
+/** A bare number after at most this many unknown words reads as an item and its price: "capa de banco 150". */
+const MAX_UNKNOWN_ITEM_WORD_COUNT = 3;
+const COMPLETED_HINT = /^<\S+:(troquei|completei|enchi|dormi|filled|replaced|changed|lavei|washed)>$/;
+
+export function listContentWords(terms: Term[]): Term[] {
+  return terms.filter((term) => term.type === 'word' && /^[a-z]/.test(term.symbol) && !STOP_WORDS.has(term.symbol));
+}
+
+function isCompletedAction(term: Term): boolean {
+  if (term.type === 'subject') return term.isCompleted || COMPLETED_HINT.test(term.symbol);
+  return term.type === 'paid' || term.type === 'received';
+}
+
+/** The last verb before the value decides; without one, the first verb after it in the same clause. */
+function isUnrealized(terms: Term[]): boolean {
+  const isVerb = (term: Term): boolean =>
+    isCompletedAction(term) || term.type === 'unrealized' || term.type === 'result';
+  const valueIndex = terms.findLastIndex(isValue);
+  if (valueIndex < 0) return hasTerm(terms, 'unrealized') && !terms.some(isCompletedAction);
+  const verb =
+    terms.slice(0, valueIndex).findLast(isVerb) ??
+    terms.slice(valueIndex).find((term) => isVerb(term) || isBoundary(term));
+  return verb?.type === 'unrealized';
+}
+
+function isQuestion(terms: Term[]): boolean {
+  const questionIndex = terms.findIndex((term) => term.type === 'question');
+  const valueIndex = terms.findIndex(isValue);
+  const isReported = valueIndex >= 0 && terms.some(isCompletedAction);
+  if (questionIndex >= 0) {
+    return (
+      valueIndex < 0 || questionIndex < valueIndex || !(isReported || hasTerm(terms.slice(0, questionIndex), 'subject'))
+    );
+  }
+  const markIndex = terms.findIndex((term) => term.symbol === '?');
+  const isSameClause = markIndex > valueIndex && !terms.slice(Math.max(valueIndex, 0), markIndex).some(isBoundary);
+  return isSameClause && !isReported;
+}
+
+/** Whether `terms` report money that was paid or received, rather than ask, plan, quote a price or chat. */
+export function isStatement(terms: Term[], amountCents: number | null): boolean {
+  if (isQuestion(terms) || isUnrealized(terms)) return false;
+  const hasSubject = filterTerms(terms, 'subject').some((subject) => subject.priority > SUBJECT_PRIORITY.hint);
+  const contentWordCount = listContentWords(terms).length;
+  const isChat = hasTerm(terms, 'status');
+  if (amountCents === null) {
+    const hasObject = hasSubject || hasTerm(terms, 'liters');
+    if (terms.some(isCompletedAction)) return hasObject || hasTerm(terms, 'paid', 'received');
+    if (hasTerm(terms, 'credited')) return filterTerms(terms, 'subject').some((subject) => subject.kind === 'revenue');
+    if (hasTerm(terms, 'unknownAmount')) return hasObject;
+    return (
+      hasObject && contentWordCount === 0 && !isChat && (hasTerm(terms, 'liters') || !hasTerm(terms, 'literPrice'))
+    );
+  }
+  if (hasSubject || terms.some(isCompletedAction) || hasTerm(terms, 'credited', 'liters')) return true;
+  const amounts = filterTerms(terms, 'amount');
+  if (amounts.some((amount) => amount.hasCurrency)) return !isChat || hasTerm(terms, 'subject', 'result');
+  if (isChat) return hasTerm(terms, 'result');
+  return hasTerm(terms, 'subject') || (amounts.length > 0 && contentWordCount <= MAX_UNKNOWN_ITEM_WORD_COUNT);
+}

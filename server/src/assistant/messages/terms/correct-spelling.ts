@@ -1,0 +1,88 @@
+import { distance } from 'fastest-levenshtein';
+import { STOP_WORDS } from '../vocabulary/common-words.ts';
+import { CUE_WORDS } from '../vocabulary/cues.ts';
+import { UNIT_WORDS } from '../vocabulary/number-roles.ts';
+import { CURRENCY_WORDS, NUMBER_WORDS } from '../vocabulary/number-words.ts';
+import { splitPhrases } from '../vocabulary/phrase-list.ts';
+import { CATEGORY_VOCABULARIES } from '../vocabulary/subjects.ts';
+import type { Term } from './term.ts';
+
+const MIN_CORRECTED_LENGTH = 4;
+const MIN_LENGTH_FOR_OMISSION = 6;
+const MIN_LENGTH_FOR_ANY_EDIT = 7;
+
+/** Spellings that sound alike in Brazilian Portuguese, each reduced to one form. */
+const SOUND_REPLACEMENTS: [RegExp, string][] = [
+  [/ch/g, 'x'],
+  [/h/g, ''],
+  [/g(?=[ei])/g, 'j'],
+  [/qu|k/g, 'c'],
+  [/[cz]/g, 's'],
+  [/l(?![aeiou])/g, 'u'],
+  [/ou/g, 'o'],
+  [/m(?![aeiou])/g, 'n'],
+  [/[ey]/g, 'i'],
+  [/u/g, 'o'],
+  [/ji(?=o)/g, 'j'],
+  [/(.)\1+/g, '$1'],
+];
+
+/** Real words that are one edit away from a vocabulary word, or sound like one. */
+const LOOKALIKE_WORDS = splitPhrases(`frente, estadio, estrada, entrada, marcado, parada, passada, pesada, corrida,
+  conserva, pecado, segura, segundo, segunda, completo, completa, carregar, carreguei, descarreguei, carreta, correio,
+  corria, mudando, vendo, vende, pouco, posso, posta, perto, porto, preco, preto, multi, moto, modelo, pronto, quanto,
+  quarta, quinta, sexta, chegada, lavoura, contato, contado, montante, entregar, entreguei, bateram, batida, revisar,
+  pagar, gastar, comprar, receber, recebo, recibo, recebe, abasteco, abastece, adiantado, adiantar, dormindo, jantando,
+  passage, passagens, station, started, starting, waiting, loading, packing, morning, heading, hearing, string, winner,
+  change, charge, charged, killed, billed, called, filling, launch, flight, fright, weight, eighth, shows, power, lower,
+  tired, fill, tell, till, mean, feel, full, told, good, hell, meia, seus, deus, sede, dose, dias, tras, rota, roda`);
+
+const SUBJECT_WORDS = CATEGORY_VOCABULARIES.flatMap(({ nouns, verbs = '', hints = '' }) =>
+  [nouns, verbs, hints].flatMap(splitPhrases),
+);
+const FREQUENT_WORDS = splitPhrases(`paguei, gastei, comprei, recebi, pagaram, coloquei, ontem, anteontem, litros,
+  reais, centavos, hodometro, yesterday, received, spent, bought, thousand, hundred`);
+const LONG_NUMBER_WORDS = [...NUMBER_WORDS.keys()].filter((word) => word.length >= MIN_LENGTH_FOR_OMISSION - 1);
+const TARGET_WORDS = [...FREQUENT_WORDS, ...SUBJECT_WORDS, ...LONG_NUMBER_WORDS].filter(
+  (word) => !word.includes(' ') && word.length >= MIN_CORRECTED_LENGTH,
+);
+
+const KNOWN_WORDS = new Set([
+  ...[...TARGET_WORDS, ...SUBJECT_WORDS].flatMap((phrase) => phrase.split(' ')),
+  ...[STOP_WORDS, CUE_WORDS, UNIT_WORDS, CURRENCY_WORDS, NUMBER_WORDS.keys(), LOOKALIKE_WORDS].flatMap((words) => [
+    ...words,
+  ]),
+]);
+
+function createSoundKey(word: string): string {
+  return SOUND_REPLACEMENTS.reduce((key, [pattern, replacement]) => key.replace(pattern, replacement), word);
+}
+
+const TARGET_BY_SOUND_KEY = new Map(TARGET_WORDS.toReversed().map((word) => [createSoundKey(word), word]));
+
+function isTransposition(typed: string, target: string): boolean {
+  const index = [...typed].findIndex((letter, letterIndex) => letter !== target[letterIndex]);
+  return typed.slice(0, index) + typed.charAt(index + 1) + typed.charAt(index) + typed.slice(index + 2) === target;
+}
+
+/** Whether `typed` is `target` with one slip. Short words allow fewer kinds of slip, since they have more neighbours. */
+export function isMisspelling(typed: string, target: string): boolean {
+  if (typed[0] !== target[0] || Math.abs(typed.length - target.length) > 1) return false;
+  if (typed.length === target.length && typed.length >= MIN_CORRECTED_LENGTH && isTransposition(typed, target))
+    return true;
+  const minLength = typed.length < target.length ? MIN_LENGTH_FOR_OMISSION : MIN_LENGTH_FOR_ANY_EDIT;
+  return target.length >= minLength && distance(typed, target) === 1;
+}
+
+function correctWord(word: string): string {
+  if (word.length < MIN_CORRECTED_LENGTH || !/^[a-z]+$/.test(word)) return word;
+  if (KNOWN_WORDS.has(word) || KNOWN_WORDS.has(word.replace(/s$/, ''))) return word;
+  return (
+    TARGET_BY_SOUND_KEY.get(createSoundKey(word)) ?? TARGET_WORDS.find((target) => isMisspelling(word, target)) ?? word
+  );
+}
+
+/** Replaces an unknown word by the vocabulary word that sounds the same or is one slip away. */
+export function correctSpelling(terms: Term[]): Term[] {
+  return terms.map((term) => ({ ...term, symbol: correctWord(term.symbol) }));
+}

@@ -1,0 +1,139 @@
+import { createAlternation, splitPhrases } from './phrase-list.ts';
+
+/**
+ * - `amount`: money paid or received.
+ * - `fallbackAmount`: money only when the entry states no other ("quarto 120", "era 650").
+ * - `label`: a number that no field of an entry uses.
+ */
+export type NumberRole =
+  | 'amount'
+  | 'fallbackAmount'
+  | 'unitPrice'
+  | 'literPrice'
+  | 'liters'
+  | 'quantity'
+  | 'percentage'
+  | 'odometer'
+  | 'label';
+
+interface RoleRule {
+  role: NumberRole;
+  patterns: string[];
+  /** The rule applies only to values from `min` to `max`. */
+  min?: number;
+  max?: number;
+}
+
+const COUNTED_UNITS = `eixos, eixo, toneladas, tonelada, ton, tons, t, tonnes, noites, noite, dias, horas, hora, h, hs,
+  hrs, sacas, sacos, unidades, un, pecas, pessoas, vezes, parcelas, galoes, baldes, entregas, viagens, axles, axle,
+  nights, days, hours, units, people`;
+const MEASURE_UNITS = `kg, quilos, kilos, g, gramas, ml, metros, m, cm, mm, minutos, min, meses, anos, semanas, cv, hp,
+  v, volts, amperes, amp, libras, psi, graus, polegadas, paletes, pallets, caixas, cabecas, bois, pontos, marchas,
+  gigas, gb, estrelas, miles, minutes, months, years, weeks, st, nd, rd, th`;
+
+export const UNIT_WORDS = new Set(['litros', 'km', ...splitPhrases(`${COUNTED_UNITS}, ${MEASURE_UNITS}`)]);
+
+const ARLA = String.raw`<fuel:(?:arla|adblue|def)\S*>`;
+const PER = '(?:o|a|no|na|por|p|p /|pelo|cada|per|an|the|/)';
+const PRICED_UNIT = String.raw`(?:tonelada|ton|t|tonne|noite|night|dia|day|hora|hour|eixo|axle|saca|unidade|cabeca|<\S+:(?:diaria|peca)>)`;
+const COPULA = createAlternation(`a, de, do, e, em, por, ta, tava, estava, esta, saiu, saiu a, saiu por, foi, custou,
+  custando, deu, marcando, marcava, marcou, com, atual, ta em, ta com, tava em, is, was, at, for, cost, reading, reads`);
+const LINK = `(?: ${COPULA}){0,2}`;
+const ODOMETER = createAlternation('hodometro, odometro, quilometragem, kilometragem, painel, odometer, odo, mileage');
+const KNOWN_HIGHWAY =
+  '(?:20|40|50|60|70|101|116|135|153|158|163|230|232|242|251|262|267|277|282|290|316|324|364|365|369|376|381|386|470)';
+const STATE_HIGHWAY = '(?:sp|mg|pr|sc|rs|go|mt|ms|ba|pe|rj|es|to|ce|ma|pi)';
+const TRUCK_MODEL =
+  createAlternation(`fh, fm, vm, nh, r, g, p, s, xf, mb, vw, axor, atego, actros, constellation, meteor,
+  stralis, scania, volvo, mercedes, iveco, daf, cargo`);
+const NUMBERED_THING = createAlternation(`nota, nota fiscal, nf, nfe, cte, cupom, pedido, ordem, os, mesa, box, doca,
+  cabine, guiche, apto, lote, invoice, receipt, pump, dock, order`);
+const IDENTIFIER = createAlternation(`numero, nr, senha, telefone, fone, zap, cpf, cnpj, cep, codigo, aro, ano,
+  modelo, final, frota, rota, saida, euro, number, exit, route, highway`);
+
+/** Applied in order; a number takes the role of the first rule that matches it. */
+export const ROLE_RULES: RoleRule[] = [
+  { role: 'label', patterns: ['{number} km (?:/|por|per) (?:litros?|h|hora|hour)', '{number} (?:por hora|kmh|kml)'] },
+  {
+    role: 'label',
+    patterns: [
+      'br {integer}',
+      String.raw`(?<=(?:na|da|pela|rodovia|on|the) )${STATE_HIGHWAY} \d{1,3}`,
+      String.raw`(?<=(?:rodovia|na|pela) )\d{3}(?! litros)`,
+      `(?<=(?:na|da|pela|on the) )${KNOWN_HIGHWAY}(?= (?:\\S+ ){0,6}(?:{money}|km))`,
+      String.raw`(?:placa|plate) [a-z]{3} \d{1,4}`,
+      `${IDENTIFIER} {number}`,
+      String.raw`(?<=<\S+:(?:ipva|licenciamento|crlv|dpvat)> (?:de )?)20[1-3]\d`,
+      String.raw`(?<=<\S+:(?:parcela|prestacao|installment)> )\d{1,2}(?: de \d{1,2})?(?= (?:\S+ ){0,4}{money})`,
+    ],
+  },
+  {
+    role: 'label',
+    patterns: [
+      `(?:troco|desconto|change|discount)(?: (?:de|foi|of|was))? {money}(?<!(?:com|with) (?:o |the |a )?(?:desconto|discount) (?:foi |was )?{money})`,
+      '{money} (?:de|in|of) (?:troco|desconto|change|discount)',
+      '{money} (?:off|discount|change|note|bill)',
+      '(?:com|dei|with)(?: uma)? nota de {money}',
+      '(?:falta|faltam|faltando|faltou|resta|restam|sobrou|sobraram|voltou|devendo|owes?)(?: (?:so|ainda|uns|receber|pagar|me))* {money}',
+      '{money} (?:left|remaining|a receber|pra receber)',
+      '(?:not|e nao|em vez de|ao inves de|instead of) {money}',
+    ],
+  },
+  { role: 'odometer', patterns: [`${ODOMETER}${LINK}(?: km)? {number}(?: km(?! {number}))?`] },
+  { role: 'label', patterns: ['(?<=(?:dos|rodei|andei|rodados|cada|drove|every) (?:uns )?){number} km'] },
+  { role: 'odometer', patterns: ['{number} (?:de )?km', `{number} (?:no|de|on the) ${ODOMETER}`], min: 20_000 },
+  { role: 'label', patterns: ['(?<=(?:de|of|com) ){number} km', String.raw`{number} km(?= \d+\.\d)`] },
+  { role: 'odometer', patterns: [`km${LINK} {integer}`], min: 2_000 },
+  { role: 'label', patterns: ['km {number}(?! (?:litros|de {subject}))'] },
+  { role: 'label', patterns: ['{number} km', `{number} ${createAlternation(MEASURE_UNITS)}`] },
+  { role: 'percentage', patterns: ['{number} (?:%|por cento|por 100|porcento|percent)'] },
+  { role: 'literPrice', patterns: [`{money} ${PER} litros?`, `(?<!{number} )litro${LINK} {money}`] },
+  {
+    role: 'quantity',
+    patterns: [`{number} litros?(?= (?:de |of )?${ARLA})`, `(?<=${ARLA} (?:, )?){number} litros?(?! (?:de|of) <fuel)`],
+  },
+  { role: 'liters', patterns: ['{number} litros?', '(?<!{money} )litros {number}'] },
+  { role: 'quantity', patterns: ['{number}(?= x)', `{number} ${createAlternation(COUNTED_UNITS)}`], max: 100 },
+  { role: 'label', patterns: ['(?<=(?:os|as|nos|nas|dos|das|pelos|pelas|the|all|both) ){integer}'], max: 12 },
+  {
+    role: 'quantity',
+    patterns: [
+      String.raw`{integer}(?= (?:<\S+s(?:_\S+)?>|[a-z]{3,}s(?<!mais|depois|apos|menos|atras)) )`,
+      '{integer}(?= {subject} (?:\\S+ ){0,3}{money})',
+    ],
+    max: 12,
+  },
+  {
+    role: 'quantity',
+    patterns: [String.raw`{integer}(?= <\S+s> (?:\S+ ){0,2}(?:a|de|at|por|deu|total) {money})`],
+    max: 40,
+  },
+  {
+    role: 'literPrice',
+    patterns: [
+      String.raw`(?<=(?:<fuel:\S+>|<liters>)(?: (?:{word}|[,.]|<city>|<date>|{money})){0,6} )(?<! e ){money}(?! (?:de|no|na|on|for) <(?!fuel|city))`,
+      String.raw`(?<=(?:a|at) ){money}(?= (?:\S+ ){0,4}<liters>)`,
+    ],
+    min: 2.5,
+    max: 12,
+  },
+  {
+    role: 'unitPrice',
+    patterns: [
+      `{money} (?:(?:pra |por |em )?cada(?: uma?)?|each|apiece|a piece|${PER} ${PRICED_UNIT})`,
+      `cada(?: (?:uma?|{subject}))?${LINK} {money}`,
+      String.raw`(?<=<quantity>(?: (?:{subject}|{word}|<code>|<label>)){0,4} (?:a|de|at|of|x) ){money}(?! (?:os|as|tudo|no total|total))`,
+    ],
+  },
+  {
+    role: 'fallbackAmount',
+    patterns: [
+      '(?<=(?:era|seria|custava|pediu|pediram|queria|queriam|orcou|tava|quoted|asked|wanted|was) (?:me |for |de )?){money}(?= (?:\\S+ ){0,8}(?:{money}))(?! (?:\\S+ ){0,3}{subject})',
+      '(?<=de ){money}(?= por {money})',
+      String.raw`(?<=<freight:(?:frete|freight)\S*> (?:(?:e|era|foi|total|fechado|is|was) )?(?:de|of|era|e|is) ){money}`,
+      String.raw`(?<=(?:${TRUCK_MODEL}|${NUMBERED_THING}|<\S+:(?:quarto|room|praca|bomba|posto)>) ){integer}`,
+      String.raw`(?<=<maintenance:(?:pneus?|tires?|tyres?)> )(?:215|235|275|295|385|1000|1100)(?= (?:\S+ ){0,4}{money})`,
+    ],
+  },
+  { role: 'amount', patterns: ['{money}'] },
+];
