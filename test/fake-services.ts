@@ -3,12 +3,12 @@ import { createElement, useEffect, useImperativeHandle } from 'react';
 import { View } from 'react-native';
 import type { CameraViewProps } from '@/services/camera-view';
 import type { DateTimePickerProps } from '@/services/date-time-picker';
-import type { FileStorage, TemporaryFile } from '@/services/file-storage';
-import type { KeyValueStorage, KeyValueStore } from '@/services/key-value-storage';
+import type { TemporaryFile } from '@/services/file-storage';
 import type { LocationFix } from '@/services/location';
 import type { MapViewProps } from '@/services/map-view';
 import type { PermissionName, PermissionStatus } from '@/services/permissions';
 import type { Services } from '@/services/services';
+import { createMemoryFiles, createMemoryStorage } from './memory-storage';
 
 export const FAKE_PHOTO: TemporaryFile = { uri: 'file:///cache/photo.jpg', mime: 'image/jpeg', sizeBytes: 1_000 };
 const FAKE_PDF = {
@@ -18,37 +18,6 @@ const FAKE_PDF = {
   name: 'nota.pdf',
 } as const;
 const FAKE_VOICE = { uri: 'file:///cache/voice.m4a', mime: 'audio/mp4', sizeBytes: 3_000, durationMs: 4_000 } as const;
-
-function createMemoryStorage(): KeyValueStorage {
-  const valuesByStoreId = new Map<string, Map<string, string>>();
-  return {
-    openStore(id): KeyValueStore {
-      const values = valuesByStoreId.get(id) ?? new Map<string, string>();
-      valuesByStoreId.set(id, values);
-      return {
-        getString: (key) => values.get(key),
-        set: (key, value) => void values.set(key, value),
-        remove: (key) => void values.delete(key),
-        getAllKeys: () => [...values.keys()],
-        clearAll: () => values.clear(),
-      };
-    },
-  };
-}
-
-function createMemoryFiles(): FileStorage {
-  const fileNames = new Set<string>();
-  return {
-    importFile: async (_file, fileName) => void fileNames.add(fileName),
-    writeFile: async (fileName) => void fileNames.add(fileName),
-    getFileUri: async (fileName) => (fileNames.has(fileName) ? `file:///documents/${fileName}` : null),
-    getUploadPart: async (fileName) => (fileNames.has(fileName) ? new Blob([fileName]) : null),
-    deleteFile: async (fileName) => void fileNames.delete(fileName),
-    async deleteDirectory(directoryName) {
-      for (const fileName of fileNames) if (fileName.startsWith(`${directoryName}/`)) fileNames.delete(fileName);
-    },
-  };
-}
 
 function FakeCameraView({ ref, onReady }: CameraViewProps) {
   useImperativeHandle(ref, () => ({ takePhoto: async () => FAKE_PHOTO }));

@@ -1,4 +1,5 @@
 import type { RecordType, Trip } from '@/domain/records';
+import { getTripKm } from '@/domain/trip-totals';
 import type { PendingChange } from '../records/outbox';
 import { type Fields, OPTIONAL_FIELD_DEFAULTS, pickWritableFields } from '../records/record-fields';
 import { LIFECYCLE_FIELDS } from '../records/trip-merge';
@@ -10,7 +11,10 @@ import { INPUT_DEFAULTS } from './record-input';
 /** A calculated route is stamped 1 ms after the previous plan, and a user's edit must beat it. */
 const PLAN_STAMP_STEP_MS = 2;
 
-type Edit = Pick<PendingChange, 'updatedAt' | 'odometerReadAt'> & { data: Fields };
+interface Edit {
+  updatedAt: string;
+  data: Fields;
+}
 
 function pickChangedFields(record: Fields, fields: Fields): Fields {
   return Object.fromEntries(
@@ -33,11 +37,18 @@ function stampTripGroups({ clock }: UserSession, trip: Trip | undefined, changed
   };
 }
 
-/** The server adds finished trips to the odometer, so only a reading that the user entered may be sent. */
-function keepEnteredOdometer(pending: PendingChange | undefined, isEntered: boolean, edit: Edit): Edit {
-  if (isEntered) return { ...edit, odometerReadAt: edit.updatedAt };
-  const data = { ...edit.data, odometerKm: pending?.data?.odometerKm };
-  return { ...edit, data, odometerReadAt: pending?.odometerReadAt };
+/**
+ * The server takes a pushed odometer as read at the change's `updatedAt`, and adds the trips finished since. So an edit
+ * sends none, unless it replaces a change that carried a reading: that reading is brought up to date.
+ */
+function getCarriedOdometerKm({ records }: UserSession, pending: PendingChange | undefined): number | undefined {
+  if (typeof pending?.data?.odometerKm !== 'number') return undefined;
+  return records
+    .listRecords('trip')
+    .filter(
+      ({ truckId, finishedAt }) => truckId === pending.id && finishedAt !== null && finishedAt >= pending.updatedAt,
+    )
+    .reduce((odometerKm, trip) => odometerKm + Math.round(getTripKm(trip)), pending.data.odometerKm);
 }
 
 /** Puts `fields` over the record, or over the defaults for a new one, in the outbox. No difference, no change. */
@@ -56,7 +67,10 @@ export function queueEdit(session: UserSession, type: RecordType, id: string, fi
     data: pickWritableFields(type, { ...baseFields, ...changedFields }),
   };
   if (type === 'trip') edit = stampTripGroups(session, records.getRecord('trip', id), changedNames, edit);
-  if (type === 'truck') edit = keepEnteredOdometer(pending, changedNames.includes('odometerKm'), edit);
+  if (type === 'truck') {
+    const odometerKm = changedFields.odometerKm ?? getCarriedOdometerKm(session, pending);
+    edit.data = pickWritableFields(type, { ...edit.data, odometerKm });
+  }
   records.write((writer) => writer.putChange({ type, id, ...edit }));
   session.sync.requestSync();
 }

@@ -1,8 +1,7 @@
 import type { RecordType } from '@/domain/records';
-import { isProjectedEntry } from '../records/entry-projections';
 import type { RecordStore } from '../records/record-store';
 
-/** A record in use can be archived, or cancelled if it is a trip, but not deleted. */
+/** A record in use is not deleted, but archived, cancelled (a trip) or reopened (a settlement). */
 export function isRecordInUse(records: RecordStore, type: RecordType, id: string): boolean {
   const trips = records.listRecords('trip');
   switch (type) {
@@ -27,9 +26,11 @@ export function isRecordInUse(records: RecordStore, type: RecordType, id: string
       );
     case 'trip':
       return (
-        records.listTripPayments(id).length > 0 ||
-        records.listTripEntries(id).some((entry) => !isProjectedEntry({ type: 'entry', id: entry.id }))
+        Boolean(records.getRecord('trip', id)?.startedAt) ||
+        records.listTripEntries(id).length + records.listTripPayments(id).length > 0
       );
+    case 'settlement':
+      return true;
     default:
       return false;
   }

@@ -10,8 +10,6 @@ export interface PendingChange extends RecordKey {
   readonly updatedAt: string;
   /** The record's writable fields; null deletes it. */
   readonly data: Fields | null;
-  /** When the user read the `odometerKm` that a truck's `data` carries. */
-  readonly odometerReadAt?: string;
   /** On a delete: it is not pushed before `expiresAtMs`, by the phone's clock. */
   readonly undo?: { expiresAtMs: number; replacedChange: PendingChange | null };
   /** Queued because the server's database was restored, not by the user. */

@@ -1,9 +1,8 @@
 import { LIMITS } from '@/api/generated/limits';
 import type { components } from '@/api/generated/schema';
-import type { Trip } from '@/domain/records';
 import { compareStrings } from '@/domain/text-folding';
 import type { PendingChange } from '../records/outbox';
-import { type Fields, RECORD_TYPES } from '../records/record-fields';
+import { RECORD_TYPES } from '../records/record-fields';
 import type { RecordStore } from '../records/record-store';
 
 /** In JSON characters. Uploads within the 15 s timeout at 64 kbit/s; a larger single change goes alone. */
@@ -24,27 +23,6 @@ export function comparePushOrder(first: PendingChange, second: PendingChange): n
   return getPushRank(first) - getPushRank(second) || compareStrings(first.updatedAt, second.updatedAt);
 }
 
-function getFinishedKm(trip: Trip | undefined): number {
-  return trip?.status === 'finished' ? Math.round(trip.drivenKm) : 0;
-}
-
-/** The km that an odometer reading already includes, and that the server will add when their trips arrive. */
-function sumUnpushedKm(records: RecordStore, truckId: string, odometerReadAt: string): number {
-  return records
-    .listRecords('trip')
-    .filter((trip) => trip.syncState === 'pending' && trip.truckId === truckId)
-    .filter((trip) => trip.lifecycleUpdatedAt <= odometerReadAt)
-    .reduce((km, trip) => km + getFinishedKm(trip) - getFinishedKm(records.serverCopies.getRecord('trip', trip.id)), 0);
-}
-
-function getPayloadData(records: RecordStore, { id, data, odometerReadAt }: PendingChange): Fields | null {
-  if (!odometerReadAt || typeof data?.odometerKm !== 'number') return data;
-  // The reading arrived in a push whose response was lost. Sending it again would undo the trips added since.
-  const isApplied = records.serverCopies.getRecord('truck', id)?.updatedAt === odometerReadAt;
-  const odometerKm = Math.max(data.odometerKm - sumUnpushedKm(records, id, odometerReadAt), 0);
-  return { ...data, odometerKm: isApplied ? undefined : odometerKm };
-}
-
 /** Takes from the front of `queue` as many changes as one request carries, skipping those replaced meanwhile. */
 export function takeBatch(records: RecordStore, queue: PendingChange[]): BatchItem[] {
   const batch: BatchItem[] = [];
@@ -52,8 +30,8 @@ export function takeBatch(records: RecordStore, queue: PendingChange[]): BatchIt
   let takenCount = 0;
   for (const change of queue) {
     if (records.outbox.get(change) === change) {
-      const { type, id, updatedAt } = change;
-      const payload = { type, id, updatedAt, deleted: change.data === null, data: getPayloadData(records, change) };
+      const { type, id, updatedAt, data } = change;
+      const payload = { type, id, updatedAt, deleted: data === null, data };
       batchSize += JSON.stringify(payload).length;
       if (batch.length === LIMITS.maxChangesPerPush || (batch.length > 0 && batchSize > MAX_BATCH_SIZE)) break;
       batch.push({ change, payload });

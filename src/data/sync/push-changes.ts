@@ -9,7 +9,10 @@ import { getRemainingHoldMs } from './undo-hold';
 
 type ChangeResult = components['schemas']['ChangeResult'];
 
-/** These can pass later with no edit: the parent arrives, or the plan has room. The others wait for the user. */
+/**
+ * These can pass later with no edit: the parent arrives, or the plan has room. So can any recovery change, once another
+ * phone has restored what it depends on. The others wait for the user.
+ */
 const RETRIED_CODES: RejectionCode[] = ['missing_parent', 'plan_limit'];
 /** A further round sends what the previous one restamped or made room for. */
 const MAX_ROUND_COUNT = 3;
@@ -18,7 +21,7 @@ function listPushableChanges({ records, clock }: SyncContext): PendingChange[] {
   const deviceTimeMs = clock.getDeviceTimeMs();
   return records.outbox
     .list()
-    .filter((change) => !change.rejection || RETRIED_CODES.includes(change.rejection.code))
+    .filter((change) => !change.rejection || change.isRecovery || RETRIED_CODES.includes(change.rejection.code))
     .filter((change) => getRemainingHoldMs(change, deviceTimeMs) === 0)
     .sort(comparePushOrder);
 }

@@ -6,8 +6,7 @@ import type { SyncContext } from './sync-context';
 export function restampChange({ records, clock }: SyncContext, change: PendingChange): PendingChange {
   const updatedAt = clock.createStamp(records.serverCopies.get(change)?.updatedAt);
   const now = clock.getTimestamp();
-  const odometerReadAt = change.odometerReadAt && change.odometerReadAt > now ? updatedAt : change.odometerReadAt;
-  if (change.type !== 'trip' || !change.data) return { ...change, updatedAt, odometerReadAt };
+  if (change.type !== 'trip' || !change.data) return { ...change, updatedAt };
 
   const data = { ...change.data } as TripData;
   const copy = records.serverCopies.getRecord('trip', change.id);

@@ -19,7 +19,7 @@ function canWrite({ records }: SyncContext, user: Account['user'], type: RecordT
 
 /** After a restore from a backup, the phone may hold the only copy of a record. Stamps are kept. */
 export function queueRecoveryChanges(context: SyncContext): void {
-  const { records, clock } = context;
+  const { records } = context;
   const { user } = context.getAccount();
   records.write((writer) => {
     records.serverCopies.forEach((type, copy) => {
@@ -28,10 +28,8 @@ export function queueRecoveryChanges(context: SyncContext): void {
       const pending = records.outbox.get({ type, id });
       const record = records.getRecord(type, id);
       const data = record ? pickWritableFields(type, record) : null;
-      // The copy's odometer includes every trip that this phone has seen finished.
-      const odometerReadAt = type === 'truck' ? (pending?.odometerReadAt ?? clock.getTimestamp()) : undefined;
       // A pending change lacks what showed through from the copy, which the rebuild is about to replace.
-      writer.putChange({ type, id, updatedAt, isRecovery: !pending, ...pending, data, odometerReadAt });
+      writer.putChange({ type, id, updatedAt, isRecovery: !pending, ...pending, data });
     });
   });
 }
