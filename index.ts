@@ -1,4 +1,8 @@
+import { defineTrackingTask } from '@/data/tracking/tracking-task';
 import { registerApp } from '@/register-app';
 import { createPhoneServices } from '@/services/phone/create-phone-services';
 
-registerApp(createPhoneServices());
+const services = createPhoneServices();
+
+defineTrackingTask(services);
+registerApp(services);

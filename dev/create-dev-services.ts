@@ -2,7 +2,10 @@ import { Platform } from 'react-native';
 import type * as PhoneModule from '@/services/phone/create-phone-services';
 import type { Services } from '@/services/services';
 import type * as BrowserModule from './stand-ins/create-browser-services';
+import { DriveSimulatorButton } from './stand-ins/drive-simulator-button';
 import { createFakeBilling } from './stand-ins/fake-billing';
+import { FakeBillingPanel } from './stand-ins/fake-billing-panel';
+import { TestLoginPanel } from './stand-ins/test-login-panel';
 
 const API_URL = process.env.EXPO_PUBLIC_API_URL ?? 'http://127.0.0.1:3000';
 
@@ -16,5 +19,11 @@ function createPlatformServices(): Services {
 
 export function createDevServices(): Services {
   const services = createPlatformServices();
-  return { ...services, billing: createFakeBilling(services) };
+  return {
+    ...services,
+    billing: createFakeBilling(services),
+    SignInAccessory: TestLoginPanel,
+    PlanAccessory: FakeBillingPanel,
+    TripAccessory: DriveSimulatorButton,
+  };
 }

@@ -32,7 +32,16 @@ export const trackingEndpoints = {
     body: z.object({ batches: z.array(trackBatchSchema).max(LIMITS.maxTrackBatchesPerPush) }),
     status: 200,
     response: z.object({
-      results: z.array(z.object({ id: idSchema, status: z.enum(['applied', 'missing_parent', 'forbidden']) })),
+      results: z.array(
+        z.object({
+          id: idSchema,
+          status: z.enum(['applied', 'missing_parent', 'forbidden']),
+          hasTripEnded: z
+            .literal(true)
+            .optional()
+            .describe('Present once the trip is finished or cancelled: the phone stops tracking.'),
+        }),
+      ),
     }),
   },
 } as const satisfies Record<string, Endpoint>;

@@ -1,5 +1,4 @@
-import createClient from 'openapi-fetch';
-import type { paths } from '@/api/generated/schema';
+import { createApiClient } from '@/api/api-client';
 import type { Billing, Entitlement } from '../billing';
 import type { Services } from '../services';
 
@@ -7,13 +6,10 @@ export type ServerConnection = Pick<Services, 'apiUrl' | 'fetch' | 'tokenStorage
 
 /** Billing with no store connected: nothing can be bought, and a tier that the operator granted is read. */
 export function createServerBilling({ apiUrl, fetch, tokenStorage }: ServerConnection): Billing {
-  const client = createClient<paths>({ baseUrl: apiUrl, fetch });
+  const api = createApiClient({ apiUrl, fetch, getToken: () => tokenStorage.readToken() });
 
   async function getEntitlement(): Promise<Entitlement> {
-    const headers = { Authorization: `Bearer ${await tokenStorage.readToken()}` };
-    const { data, response } = await client.GET('/account', { headers });
-    if (!data) throw new Error(`GET /account answered status ${response.status}`);
-    return data.entitlement;
+    return (await api.getAccount()).entitlement;
   }
 
   return {

@@ -1,0 +1,55 @@
+import { createStore } from 'zustand/vanilla';
+import type { UserSession } from '@/data/session/user-session';
+import { getRecordingTripId, readTrackFigures, recordFixes } from '@/data/tracking/track-recorder';
+import { getTrackingState } from '@/data/tracking/tracking-state';
+import { createRouteSegments, getPositionAtKm } from '@/domain/route-geometry';
+import type { LocationFix } from '@/services/location';
+
+const TICK_INTERVAL_MS = 500;
+const TICKS_PER_ROUTE = 120;
+const FIXES_PER_TICK = 4;
+const TICKS_PER_SYNC = 4;
+/** Fixes are stamped as if driven at 80 km/h, ahead of the clock: the recorder discards anything over 150 km/h. */
+const MS_PER_KM = 3_600_000 / 80;
+
+export const driveSimulationStore = createStore<{ tripId: string; timer: ReturnType<typeof setInterval> } | null>(
+  () => null,
+);
+
+export function stopDriveSimulation(): void {
+  clearInterval(driveSimulationStore.getState()?.timer);
+  driveSimulationStore.setState(null, true);
+}
+
+/** Drives the rest of the route, a whole one in a minute, by feeding fixes to the real recorder. */
+export function startDriveSimulation(session: UserSession, tripId: string): void {
+  const trip = session.records.getRecord('trip', tripId);
+  if (!trip?.routeGeometry) return;
+  const { routeKm } = trip;
+  const { store } = getTrackingState(session);
+  const segments = createRouteSegments(trip.routeGeometry, routeKm);
+  const stepKm = routeKm / TICKS_PER_ROUTE / FIXES_PER_TICK;
+  const figures = readTrackFigures(store, tripId);
+  let km = Math.max(figures?.progressKm ?? 0, trip.progressKm ?? 0);
+  let timestampMs = Math.max(Date.now(), figures ? Date.parse(figures.lastSeenAt) : 0);
+  let tickCount = 0;
+
+  function createNextFix(): LocationFix[] {
+    const position = getPositionAtKm(segments, km);
+    km += stepKm;
+    timestampMs += Math.round(stepKm * MS_PER_KM);
+    return position ? [{ ...position, timestampMs, accuracyMeters: 5 }] : [];
+  }
+
+  function driveOneTick(): void {
+    if (getRecordingTripId(store) !== tripId) return stopDriveSimulation();
+    recordFixes(store, Array.from({ length: FIXES_PER_TICK }, createNextFix).flat(), session.createId);
+    tickCount += 1;
+    const hasArrived = km - stepKm >= routeKm;
+    if (hasArrived || tickCount % TICKS_PER_SYNC === 0) session.sync.requestSync();
+    if (hasArrived) stopDriveSimulation();
+  }
+
+  stopDriveSimulation();
+  driveSimulationStore.setState({ tripId, timer: setInterval(driveOneTick, TICK_INTERVAL_MS) }, true);
+}
