@@ -220,3 +220,8 @@ export function buildDraft(overrides: Partial<Draft> = {}): Draft {
     ...overrides,
   };
 }
+
+/** The order in which the record store lists entries. */
+export function sortNewestFirst(entries: Entry[]): Entry[] {
+  return [...entries].sort((a, b) => b.occurredAt.localeCompare(a.occurredAt));
+}

@@ -1,6 +1,5 @@
-import { parseAmountCents } from './money';
 import type { Client, Entry, Trip, Truck } from './records';
-import { splitFoldedWords } from './text-folding';
+import { parseSearchQuery, type SearchTerm } from './search-query';
 import { TextIndex } from './text-index';
 
 export interface SearchRecords {
@@ -12,70 +11,90 @@ export interface SearchRecords {
   categoryNames: ReadonlyMap<string, string>;
 }
 
-type TextsById = readonly (readonly [id: string, text: string])[];
-
-export interface SearchIndex {
-  textIndex: TextIndex;
-  categoryTexts: TextsById;
-  tripTexts: TextsById;
-  truckTexts: TextsById;
+/** The text of a category, trip or truck. Rows share it, so a rename changes no row. */
+interface Label {
+  textId: number;
 }
 
-interface SearchTerm {
-  text: string;
-  /** `minCents` is included and `maxCents` is not. Both are 0 for a term that is no amount. */
-  minCents: number;
-  maxCents: number;
+interface Row {
+  entry: Entry;
+  amountCents: number;
+  noteId: number;
+  placeId: number;
+  category: Label;
+  /** The trip's client and plate; without a trip, the entry's own truck. */
+  assignment: Label;
 }
 
-/** Pass the same `textIndex` after each change of the records: only texts that it has not seen are processed. */
-export function createSearchIndex(records: SearchRecords, textIndex = new TextIndex()): SearchIndex {
-  const clientNames = new Map<string | null, string>(records.clients.map(({ id, name }) => [id, name]));
-  // A plate is found whole and by either half: "RTA4F21", "rta-4f21", "4f21".
-  const plateTexts = new Map(records.trucks.map(({ id, plate }) => [id, `${plate} ${plate.slice(3)}`]));
-  const tripTexts = records.trips.map(
-    ({ id, clientId, truckId }) => [id, `${clientNames.get(clientId) ?? ''} ${plateTexts.get(truckId) ?? ''}`] as const,
-  );
-  const index = { textIndex, categoryTexts: [...records.categoryNames], tripTexts, truckTexts: [...plateTexts] };
+/** Searches note, category, city, client, plate and amount. Keep one instance: it indexes each entry once. */
+export class EntrySearch {
+  private readonly textIndex = new TextIndex();
+  private readonly labelsByKey = new Map<string, Label>();
+  private readonly rowsByEntry = new WeakMap<Entry, Row>();
+  private rows: readonly Row[] = [];
+  private indexedRecords: SearchRecords | null = null;
 
-  for (const [, text] of [...index.categoryTexts, ...tripTexts, ...index.truckTexts]) textIndex.addText(text);
-  for (const { note, placeName } of records.entries) {
-    if (note) textIndex.addText(note);
-    if (placeName) textIndex.addText(placeName);
+  /** The entries that match every word of `query`, in their order. Pass the same `records` object until they change. */
+  findEntries(records: SearchRecords, query: string): readonly Entry[] {
+    const terms = parseSearchQuery(query);
+    if (terms.length === 0) return records.entries;
+    this.indexRecords(records);
+    return terms.reduce((rows, term) => this.filterRows(rows, term), this.rows).map((row) => row.entry);
   }
-  return index;
-}
 
-/** An amount matches to the precision typed: "58" finds R$ 58,80, and "58,8" does not find R$ 58,10. */
-function parseToken(token: string): SearchTerm[] {
-  const words = splitFoldedWords(token);
-  const minCents = parseAmountCents(token.replace(/^[+\-\u2212]/, ''));
-  if (minCents === null) return words.map((text) => ({ text, minCents: 0, maxCents: 0 }));
-  const fractionDigitCount = /[.,](\d{1,2})$/.exec(token)?.[1]?.length ?? 0;
-  return [{ text: words.join(' '), minCents, maxCents: minCents + 10 ** (2 - fractionDigitCount) }];
-}
+  /** `findEntries` calls this itself. Call it earlier to take the cost of the first indexing off the first keystroke. */
+  indexRecords(records: SearchRecords): void {
+    if (records === this.indexedRecords) return;
+    this.indexLabels(records);
+    this.rows = records.entries.map((entry) => this.rowsByEntry.get(entry) ?? this.createRow(entry));
+    this.indexedRecords = records;
+  }
 
-function filterByTerm(entries: readonly Entry[], index: SearchIndex, term: SearchTerm): Entry[] {
-  const { minCents, maxCents } = term;
-  const texts: ReadonlySet<string | null> = index.textIndex.findTexts(term.text);
-  const findIds = (textsById: TextsById): Set<string | null> =>
-    new Set(textsById.filter(([, text]) => texts.has(text)).map(([id]) => id));
-  const categoryIds = findIds(index.categoryTexts);
-  const tripIds = findIds(index.tripTexts);
-  const truckIds = findIds(index.truckTexts);
-  const [hasTexts, hasCategories, hasTrips] = [texts.size > 0, categoryIds.size > 0, tripIds.size > 0];
+  private indexLabels({ trips, clients, trucks, categoryNames }: SearchRecords): void {
+    const setText = (key: string, text: string): void => {
+      this.getLabel(key).textId = this.textIndex.addText(text);
+    };
+    const clientNames = new Map<string | null, string>(clients.map(({ id, name }) => [id, name]));
+    // A plate is found whole and by either half: "RTA4F21", "rta-4f21", "4f21".
+    const plateTexts = new Map(trucks.map(({ id, plate }) => [id, `${plate} ${plate.slice(3)}`]));
+    for (const [id, name] of categoryNames) setText(`category:${id}`, name);
+    for (const [id, plateText] of plateTexts) setText(`truck:${id}`, plateText);
+    for (const { id, clientId, truckId } of trips) {
+      setText(`trip:${id}`, `${clientNames.get(clientId) ?? ''} ${plateTexts.get(truckId) ?? ''}`);
+    }
+  }
 
-  return entries.filter(
-    (entry) =>
-      (entry.amountCents < maxCents && entry.amountCents >= minCents) ||
-      (hasCategories && categoryIds.has(entry.categoryId)) ||
-      (hasTexts && (texts.has(entry.placeName) || texts.has(entry.note))) ||
-      (entry.tripId === null ? truckIds.has(entry.truckId) : hasTrips && tripIds.has(entry.tripId)),
-  );
-}
+  private getLabel(key: string): Label {
+    let label = this.labelsByKey.get(key);
+    if (!label) {
+      label = { textId: this.textIndex.addText('') };
+      this.labelsByKey.set(key, label);
+    }
+    return label;
+  }
 
-/** The entries that match every word of `query`, in their given order. `entries` may be a subset of the indexed ones. */
-export function searchEntries(entries: readonly Entry[], index: SearchIndex, query: string): readonly Entry[] {
-  const terms = query.replace(/r?\$/gi, ' ').split(/\s+/).flatMap(parseToken);
-  return terms.reduce((matches, term) => filterByTerm(matches, index, term), entries);
+  private createRow(entry: Entry): Row {
+    const row = {
+      entry,
+      amountCents: entry.amountCents,
+      noteId: this.textIndex.addText(entry.note),
+      placeId: this.textIndex.addText(entry.placeName ?? ''),
+      category: this.getLabel(`category:${entry.categoryId}`),
+      assignment: this.getLabel(entry.tripId ? `trip:${entry.tripId}` : `truck:${entry.truckId}`),
+    };
+    this.rowsByEntry.set(entry, row);
+    return row;
+  }
+
+  private filterRows(rows: readonly Row[], { word, minCents, maxCents }: SearchTerm): Row[] {
+    const matches = this.textIndex.matchTexts(word);
+    return rows.filter(
+      (row) =>
+        matches[row.category.textId] ||
+        matches[row.assignment.textId] ||
+        matches[row.placeId] ||
+        matches[row.noteId] ||
+        (row.amountCents < maxCents && row.amountCents >= minCents),
+    );
+  }
 }

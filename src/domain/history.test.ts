@@ -1,5 +1,5 @@
-import { buildEntry, buildFreightEntry } from '@test/record-builders';
-import { filterEntries, groupEntriesByDay, sortEntriesNewestFirst } from './history';
+import { buildEntry, buildFreightEntry, sortNewestFirst } from '@test/record-builders';
+import { filterEntries, groupEntriesByDay } from './history';
 import { createMonthPeriod } from './periods';
 
 const TIME_ZONE = 'America/Sao_Paulo';
@@ -20,7 +20,7 @@ it.each([
 });
 
 it("groups entries by the account's days, newest first, with net totals", () => {
-  expect(groupEntriesByDay(sortEntriesNewestFirst(entries), TIME_ZONE)).toMatchObject([
+  expect(groupEntriesByDay(sortNewestFirst(entries), TIME_ZONE)).toMatchObject([
     { dayKey: '2027-02-01', totalCents: -20, entries: [{ id: 'toll' }] },
     { dayKey: '2027-01-31', totalCents: 400, entries: [{ id: 'fuel' }, { id: 'freight' }] },
   ]);

@@ -1,7 +1,7 @@
-import { getSignedAmountCents } from './money';
+import { countEntriesSince } from './entry-order';
+import { sumEntries } from './period-totals';
 import { isInPeriod, type Period } from './periods';
 import type { Entry, EntryKind } from './records';
-import { compareStrings } from './text-folding';
 import { createTimestamp, getDayKey } from './time-zone';
 
 /** An absent or null field filters nothing. */
@@ -19,11 +19,6 @@ export interface DayGroup {
   entries: Entry[];
 }
 
-/** Filtering and searching keep the order, so sort once per change of the records rather than per keystroke. */
-export function sortEntriesNewestFirst(entries: readonly Entry[]): Entry[] {
-  return [...entries].sort((a, b) => compareStrings(b.occurredAt, a.occurredAt) || compareStrings(a.id, b.id));
-}
-
 export function filterEntries(entries: readonly Entry[], { tripId, categoryId, kind, period }: EntryFilters): Entry[] {
   return entries.filter(
     (entry) =>
@@ -37,16 +32,15 @@ export function filterEntries(entries: readonly Entry[], { tripId, categoryId, k
 /** `sortedEntries` are newest first. */
 export function groupEntriesByDay(sortedEntries: readonly Entry[], timeZone: string): DayGroup[] {
   const groups: DayGroup[] = [];
-  let group: DayGroup | undefined;
-  let dayStart = '';
-  for (const entry of sortedEntries) {
-    if (!group || entry.occurredAt < dayStart) {
-      group = { dayKey: getDayKey(entry.occurredAt, timeZone), totalCents: 0, entries: [] };
-      dayStart = createTimestamp(group.dayKey, '00:00', timeZone);
-      groups.push(group);
-    }
-    group.entries.push(entry);
-    group.totalCents += getSignedAmountCents(entry);
+  let startIndex = 0;
+  for (let entry = sortedEntries[0]; entry; entry = sortedEntries[startIndex]) {
+    const dayKey = getDayKey(entry.occurredAt, timeZone);
+    const dayStart = createTimestamp(dayKey, '00:00', timeZone);
+    // The lower limit ends the loop even for a list that is out of order.
+    const endIndex = Math.max(countEntriesSince(sortedEntries, dayStart), startIndex + 1);
+    const entries = sortedEntries.slice(startIndex, endIndex);
+    groups.push({ dayKey, totalCents: sumEntries(entries).profitCents, entries });
+    startIndex = endIndex;
   }
   return groups;
 }

@@ -17,13 +17,9 @@ export function sumEntries(entries: readonly Entry[]): Totals {
   return { revenueCents, expenseCents, profitCents: revenueCents - expenseCents };
 }
 
-export function filterEntriesByPeriod(entries: readonly Entry[], period: Period): Entry[] {
-  return entries.filter((entry) => isInPeriod(entry.occurredAt, period));
-}
-
 /** Sums every entry dated in `period`, with or without a trip. */
 export function calculatePeriodTotals(entries: readonly Entry[], period: Period): Totals {
-  return sumEntries(filterEntriesByPeriod(entries, period));
+  return sumEntries(entries.filter((entry) => isInPeriod(entry.occurredAt, period)));
 }
 
 /** 0.12 is 12% up. Measured against the size of `previous`, so a smaller loss is a rise; null when it is 0. */

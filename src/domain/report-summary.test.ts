@@ -1,11 +1,11 @@
-import { buildEntry, buildFreightEntry } from '@test/record-builders';
+import { buildEntry, buildFreightEntry, sortNewestFirst } from '@test/record-builders';
 import { createCustomPeriod, createMonthPeriod } from './periods';
 import { calculateMonthlySeries, calculateReportSummary, listChartMonthKeys } from './report-summary';
 
 const TIME_ZONE = 'America/Sao_Paulo';
 const DECEMBER_TIMESTAMP = '2027-01-01T01:30:00.000Z';
 const summarizeJanuary = (entries) =>
-  calculateReportSummary(entries, createMonthPeriod('2027-01', TIME_ZONE), TIME_ZONE);
+  calculateReportSummary(sortNewestFirst(entries), createMonthPeriod('2027-01', TIME_ZONE), TIME_ZONE);
 
 it('lists expense categories largest first, with their shares', () => {
   const entries = [
@@ -42,7 +42,7 @@ it('totals each month of a series, empty ones included', () => {
     buildEntry({ amountCents: 20, occurredAt: DECEMBER_TIMESTAMP }),
     buildEntry({ amountCents: 300, occurredAt: '2027-03-05T12:00:00.000Z' }),
   ];
-  const series = calculateMonthlySeries(entries, ['2026-11', '2026-12', '2027-01'], TIME_ZONE);
+  const series = calculateMonthlySeries(sortNewestFirst(entries), ['2026-11', '2026-12', '2027-01'], TIME_ZONE);
   expect(series.map(({ expenseCents }) => expenseCents)).toEqual([0, 20, 1]);
 });
 

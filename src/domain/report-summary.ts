@@ -1,11 +1,6 @@
 import { addMonthsToKey } from './calendar';
-import {
-  calculateChangeFraction,
-  calculatePeriodTotals,
-  filterEntriesByPeriod,
-  sumEntries,
-  type Totals,
-} from './period-totals';
+import { sliceEntriesByPeriod } from './entry-order';
+import { calculateChangeFraction, sumEntries, type Totals } from './period-totals';
 import { createMonthPeriod, getPreviousPeriod, type Period } from './periods';
 import type { Entry } from './records';
 
@@ -32,19 +27,27 @@ export interface MonthTotals extends Totals {
 }
 
 function sumExpensesByCategory(entries: readonly Entry[], expenseCents: number): CategoryTotal[] {
-  const centsByCategoryId = new Map<string, number>();
+  const totalsByCategoryId = new Map<string, { categoryId: string; amountCents: number }>();
   for (const { kind, categoryId, amountCents } of entries) {
-    if (kind === 'expense') centsByCategoryId.set(categoryId, (centsByCategoryId.get(categoryId) ?? 0) + amountCents);
+    if (kind !== 'expense') continue;
+    const total = totalsByCategoryId.get(categoryId);
+    if (total) total.amountCents += amountCents;
+    else totalsByCategoryId.set(categoryId, { categoryId, amountCents });
   }
-  return [...centsByCategoryId]
-    .map(([categoryId, amountCents]) => ({ categoryId, amountCents, fraction: amountCents / expenseCents }))
+  return [...totalsByCategoryId.values()]
+    .map((total) => ({ ...total, fraction: total.amountCents / expenseCents }))
     .sort((a, b) => b.amountCents - a.amountCents);
 }
 
-export function calculateReportSummary(entries: readonly Entry[], period: Period, timeZone: string): ReportSummary {
-  const periodEntries = filterEntriesByPeriod(entries, period);
+/** `sortedEntries` are newest first, and include those of the previous period. */
+export function calculateReportSummary(
+  sortedEntries: readonly Entry[],
+  period: Period,
+  timeZone: string,
+): ReportSummary {
+  const periodEntries = sliceEntriesByPeriod(sortedEntries, period);
   const totals = sumEntries(periodEntries);
-  const previousTotals = calculatePeriodTotals(entries, getPreviousPeriod(period, timeZone));
+  const previousTotals = sumEntries(sliceEntriesByPeriod(sortedEntries, getPreviousPeriod(period, timeZone)));
   return {
     ...totals,
     entryCount: periodEntries.length,
@@ -70,26 +73,14 @@ export function listChartMonthKeys(period: Period, currentMonthKey: string): str
     .reverse();
 }
 
-/** The totals of each whole month, in one pass over `entries`. `monthKeys` are oldest first. */
+/** The totals of each whole month. `sortedEntries` are newest first. */
 export function calculateMonthlySeries(
-  entries: readonly Entry[],
+  sortedEntries: readonly Entry[],
   monthKeys: readonly string[],
   timeZone: string,
 ): MonthTotals[] {
-  const months = monthKeys.map((monthKey) => {
-    const { start, end } = createMonthPeriod(monthKey, timeZone);
-    return { monthKey, start, end, entries: [] as Entry[] };
-  });
-  const seriesStart = months[0]?.start ?? '';
-  let month = months[0];
-  for (const entry of entries) {
-    const { occurredAt } = entry;
-    if (occurredAt < seriesStart) continue;
-    // Neighbouring entries are usually of the same month.
-    if (!month || occurredAt < month.start || occurredAt >= month.end) {
-      month = months.find(({ start, end }) => occurredAt < end && occurredAt >= start);
-    }
-    month?.entries.push(entry);
-  }
-  return months.map(({ monthKey, entries: monthEntries }) => ({ monthKey, ...sumEntries(monthEntries) }));
+  return monthKeys.map((monthKey) => ({
+    monthKey,
+    ...sumEntries(sliceEntriesByPeriod(sortedEntries, createMonthPeriod(monthKey, timeZone))),
+  }));
 }

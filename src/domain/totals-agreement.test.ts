@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { parse } from 'papaparse';
 import { buildCsvOptions } from '@test/csv-options';
-import { buildEntry } from '@test/record-builders';
+import { buildEntry, sortNewestFirst } from '@test/record-builders';
 import { addDaysToKey } from './calendar';
 import { createEntriesCsv } from './entries-csv';
-import { filterEntries, groupEntriesByDay, sortEntriesNewestFirst } from './history';
+import { filterEntries, groupEntriesByDay } from './history';
 import { sumAmountCents } from './money';
 import { calculatePeriodTotals } from './period-totals';
 import { createCustomPeriod, createMonthPeriod } from './periods';
@@ -25,7 +25,7 @@ const entryArbitrary = fc.record({
 });
 const scenarioArbitrary = fc
   .record({
-    entries: fc.array(entryArbitrary.map(buildEntry), { maxLength: 60, size: 'max' }),
+    entries: fc.array(entryArbitrary.map(buildEntry), { maxLength: 60, size: 'max' }).map(sortNewestFirst),
     days: fc.tuple(dayKeyArbitrary, dayKeyArbitrary),
     timeZone: fc.constantFrom('America/Sao_Paulo', 'America/Rio_Branco', 'America/New_York'),
     language: fc.constantFrom('pt-BR', 'en'),
@@ -41,7 +41,7 @@ function sumCsvCents(csv, language) {
 
 it('gives one profit on Home, in History, in the report and in the CSV', () => {
   assertForAllScenarios(({ entries, period, timeZone, language }) => {
-    const historyEntries = filterEntries(sortEntriesNewestFirst(entries), { period });
+    const historyEntries = filterEntries(entries, { period });
     const dayGroups = groupEntriesByDay(historyEntries, timeZone);
     const csv = createEntriesCsv(historyEntries, buildCsvOptions(language, { timeZone }));
 
