@@ -2,6 +2,7 @@ import compression from 'compression';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
 import { createAccountRoutes } from './account/routes.ts';
+import { createAssistantRoutes } from './assistant/routes.ts';
 import { createAuthenticator } from './auth/authenticator.ts';
 import { createAuthRoutes } from './auth/routes.ts';
 import { createCityRoutes } from './cities/routes.ts';
@@ -14,6 +15,8 @@ import type { Route } from './http/route.ts';
 import { createRouter } from './http/router.ts';
 import { createMediaRoutes } from './media/routes.ts';
 import { createRoutingRoutes } from './routing/routes.ts';
+import { createSyncRoutes } from './sync/routes.ts';
+import { createTrackingRoutes } from './tracking/routes.ts';
 
 function createFeatureRoutes(dependencies: Dependencies): Route[] {
   return [
@@ -21,6 +24,9 @@ function createFeatureRoutes(dependencies: Dependencies): Route[] {
     ...createHealthRoutes(dependencies),
     ...createAuthRoutes(dependencies),
     ...createAccountRoutes(dependencies),
+    ...createSyncRoutes(dependencies),
+    ...createTrackingRoutes(dependencies),
+    ...createAssistantRoutes(dependencies),
     ...createMediaRoutes(dependencies),
     ...createRoutingRoutes(dependencies),
     ...createCityRoutes(),

@@ -1,6 +1,7 @@
 import { deleteExpiredCredentials } from '../auth/expired-credentials.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { sweepMedia } from '../media/delete-unused-media.ts';
+import { deleteExpiredTrackBatches } from '../tracking/delete-expired-track-batches.ts';
 
 interface ScheduledJob {
   name: string;
@@ -12,4 +13,9 @@ interface ScheduledJob {
 export const SCHEDULED_JOBS: ScheduledJob[] = [
   { name: 'delete-expired-credentials', cron: '7 * * * *', run: ({ database }) => deleteExpiredCredentials(database) },
   { name: 'sweep-media', cron: '*/15 * * * *', run: sweepMedia },
+  {
+    name: 'delete-expired-track-batches',
+    cron: '30 6 * * *',
+    run: ({ database }) => deleteExpiredTrackBatches(database),
+  },
 ];

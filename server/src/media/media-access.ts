@@ -10,7 +10,13 @@ export type MediaFile = typeof mediaFiles.$inferSelect;
 /** Matches the file of `storageKey` if `actor` uploaded it or sees an entry that it is attached to. */
 export function matchAccessibleFile(executor: QueryExecutor, actor: Actor, storageKey: string): SQL | undefined {
   const isEntryVisible =
-    actor.role === 'owner' ? undefined : or(eq(entries.createdBy, actor.userId), eq(trips.driverId, actor.driverId));
+    actor.role === 'owner'
+      ? undefined
+      : or(
+          eq(entries.createdBy, actor.userId),
+          eq(entries.paidByDriverId, actor.driverId),
+          eq(trips.driverId, actor.driverId),
+        );
   const visibleAttachments = executor
     .select({ id: attachments.id })
     .from(attachments)

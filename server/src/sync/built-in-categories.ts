@@ -30,3 +30,7 @@ export async function ensureBuiltInCategory(store: RecordStore, id: BuiltInCateg
   if (await store.get('category', id)) return;
   store.save('category', { id, ...BUILT_IN_CATEGORIES[id], builtIn: true, updatedAt: new Date().toISOString() });
 }
+
+export function getBuiltInCategoryKind(id: BuiltInCategoryId): 'expense' | 'revenue' {
+  return BUILT_IN_CATEGORIES[id].kind;
+}

@@ -1,0 +1,12 @@
+import { lt } from 'drizzle-orm';
+import type { QueryExecutor } from '../database/client.ts';
+import { trackBatches } from './tables.ts';
+
+const RETENTION_MS = 90 * 24 * 60 * 60 * 1000;
+
+/** Trips keep their km, progress and last position. */
+export async function deleteExpiredTrackBatches(executor: QueryExecutor): Promise<void> {
+  await executor
+    .delete(trackBatches)
+    .where(lt(trackBatches.recordedAt, new Date(Date.now() - RETENTION_MS).toISOString()));
+}
