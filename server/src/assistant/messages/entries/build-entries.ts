@@ -5,8 +5,9 @@ import { filterTerms, hasTerm, type Term } from '../terms/term.ts';
 import { calculateAmountCents } from './calculate-amount.ts';
 import { classifyEntry, type Classification } from './classify-entry.ts';
 import { createNote } from './create-note.ts';
-import { isStatement, listContentWords } from './is-statement.ts';
+import { isStatement } from './is-statement.ts';
 import { shareCities, shareDates } from './share-details.ts';
+import { listContentWords } from './term-kinds.ts';
 
 const FULL_TANK = compilePattern(
   String.raw`<fuel:(?:completei|enchi|tanque_cheio|full_tank|filled_up|filled_the|fill_?up|topped)\S*>`,

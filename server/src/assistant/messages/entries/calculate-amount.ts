@@ -1,5 +1,5 @@
 import { maxBy } from 'es-toolkit';
-import { filterTerms, type Term } from '../terms/term.ts';
+import { filterTerms, type Numeral, type Term } from '../terms/term.ts';
 
 /** Rounds half up. `toPrecision` first removes the binary error that would turn 100.5 into 100.4999. */
 function convertToCents(value: number): number {
@@ -16,6 +16,12 @@ function multiplyUnitPrice(terms: Term[]): number | undefined {
   return price.type === 'unitPrice' ? price.value : undefined;
 }
 
+function subtractChange(terms: Term[]): number | undefined {
+  const [tendered] = filterTerms(terms, 'tendered');
+  const [change] = filterTerms(terms, 'change');
+  return tendered && change && tendered.value > change.value ? tendered.value - change.value : undefined;
+}
+
 /** "70% do frete de 10 mil" is a share of the only amount stated. */
 function readFallbackAmount(terms: Term[]): number | undefined {
   const fallback = maxBy(filterTerms(terms, 'fallbackAmount'), ({ value }) => value);
@@ -23,11 +29,23 @@ function readFallbackAmount(terms: Term[]): number | undefined {
   return fallback && fallback.value * (percentage ? percentage.value / 100 : 1);
 }
 
+/** Speech drops a repeated "mil": in "frete de 10 mil, recebi 7" the 7 is 7,000. */
+function restoreThousands({ value, hasCurrency }: Numeral, terms: Term[]): number {
+  const isPartOfThousands = filterTerms(terms, 'fallbackAmount').some(
+    (whole) => /mil|k/i.test(whole.source) && whole.value >= value * 1_000,
+  );
+  return isPartOfThousands && !hasCurrency ? value * 1_000 : value;
+}
+
 /** A stated amount wins over quantity × price. Of several amounts, one with a currency wins, then the largest. */
 export function calculateAmountCents(terms: Term[]): number | null {
   const amounts = filterTerms(terms, 'amount');
   const withCurrency = amounts.filter((amount) => amount.hasCurrency);
   const stated = maxBy(withCurrency.length > 0 ? withCurrency : amounts, ({ value }) => value);
-  const value = stated?.value ?? multiplyUnitPrice(terms) ?? readFallbackAmount(terms);
+  const value =
+    (stated && restoreThousands(stated, terms)) ??
+    multiplyUnitPrice(terms) ??
+    subtractChange(terms) ??
+    readFallbackAmount(terms);
   return value === undefined ? null : convertToCents(value);
 }

@@ -2,7 +2,7 @@ import { maxBy, minBy } from 'es-toolkit';
 import type { ExtractedEntry } from '../../extracted-entry.ts';
 import { compilePattern, matchesPattern } from '../terms/rewrite-terms.ts';
 import { filterTerms, hasTerm, SUBJECT_PRIORITY, type Term, type TermOfType } from '../terms/term.ts';
-import { isBoundary, isValue } from './split-segments.ts';
+import { isBoundary, isCompletedAction, isValue } from './term-kinds.ts';
 
 export type Classification = Pick<ExtractedEntry, 'kind' | 'categoryId'>;
 
@@ -11,9 +11,14 @@ const MIN_DIESEL_LITERS = 50;
 const OIL = compilePattern('<maintenance:(?:oleo|oil)>');
 const OIL_AS_DIESEL = compilePattern('<amount> (?:de|em) <maintenance:oleo>');
 
+/** A conjunction ends a clause only before a verb; in "almoço pra mim e pro chapa" it joins nouns. */
+function endsClause(term: Term, index: number, terms: Term[]): boolean {
+  return term.type === 'conjunction' ? terms.slice(index + 1, index + 3).some(isCompletedAction) : isBoundary(term);
+}
+
 function getValueClause(terms: Term[]): Term[] {
   const valueIndex = terms.findIndex(isValue);
-  const startIndex = terms.findLastIndex((term, index) => index < valueIndex && isBoundary(term));
+  const startIndex = terms.findLastIndex((term, index) => index < valueIndex && endsClause(term, index, terms));
   const endIndex = terms.findIndex((term, index) => index > valueIndex && isBoundary(term));
   return terms.slice(startIndex + 1, endIndex < 0 ? undefined : endIndex);
 }

@@ -2,10 +2,11 @@ import { dropRightWhile, dropWhile, maxBy } from 'es-toolkit';
 import type { Term } from '../terms/term.ts';
 import { STOP_WORDS } from '../vocabulary/common-words.ts';
 import { selectSubject } from './classify-entry.ts';
-import { listContentWords } from './is-statement.ts';
+import { listContentWords } from './term-kinds.ts';
 
 const MAX_NOTE_TERM_COUNT = 8;
 const MAX_NOTE_LENGTH = 80;
+const DESCRIPTIVE_TYPES: Term['type'][] = ['subject', 'quantity', 'word', 'conjunction'];
 /** Subjects that say no more than their category's name. */
 const GENERIC_SUBJECT =
   /^<\S+:(abastec\w*|diesel|combustivel|fuel|filled_up|pedagios?|tolls?|frete|freight|manutencao|maintenance|hospedagem|lodging|comida|food)>$/;
@@ -13,8 +14,7 @@ const GENERIC_SUBJECT =
 function splitDescriptions(terms: Term[]): Term[][] {
   const runs: Term[][] = [[]];
   for (const term of terms) {
-    const isDescriptive =
-      term.type === 'subject' || term.type === 'quantity' || (term.type === 'word' && term.symbol !== '?');
+    const isDescriptive = DESCRIPTIVE_TYPES.includes(term.type) && term.symbol !== '?';
     if (isDescriptive) runs.at(-1)?.push(term);
     else runs.push([]);
   }
@@ -22,7 +22,7 @@ function splitDescriptions(terms: Term[]): Term[][] {
 }
 
 function isStopWord(term: Term): boolean {
-  return STOP_WORDS.has(term.symbol);
+  return term.type === 'conjunction' || STOP_WORDS.has(term.symbol);
 }
 
 /** The user's own words around the subject, without amount, date and city; '' when they only repeat the category. */

@@ -3,8 +3,7 @@ import { compilePattern, matchesPattern } from '../terms/rewrite-terms.ts';
 import { filterTerms, hasTerm, SUBJECT_PRIORITY, type Term } from '../terms/term.ts';
 import { calculateAmountCents } from './calculate-amount.ts';
 import { classifyEntry, selectSubject } from './classify-entry.ts';
-import { listContentWords } from './is-statement.ts';
-import { isBoundary, isValue } from './split-segments.ts';
+import { isBoundary, isValue, listContentWords } from './term-kinds.ts';
 
 /** No entry needs more terms; the limit keeps the time linear when every segment would join the one before it. */
 const MAX_GROUP_TERM_COUNT = 120;

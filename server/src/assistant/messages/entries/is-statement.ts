@@ -1,19 +1,8 @@
 import { filterTerms, hasTerm, SUBJECT_PRIORITY, type Term } from '../terms/term.ts';
-import { STOP_WORDS } from '../vocabulary/common-words.ts';
-import { isBoundary, isValue } from './split-segments.ts';
+import { isBoundary, isCompletedAction, isValue, listContentWords } from './term-kinds.ts';
 
 /** A bare number after at most this many unknown words reads as an item and its price: "capa de banco 150". */
 const MAX_UNKNOWN_ITEM_WORD_COUNT = 3;
-const COMPLETED_HINT = /^<\S+:(troquei|completei|enchi|dormi|filled|replaced|changed|lavei|washed)>$/;
-
-export function listContentWords(terms: Term[]): Term[] {
-  return terms.filter((term) => term.type === 'word' && /^[a-z]/.test(term.symbol) && !STOP_WORDS.has(term.symbol));
-}
-
-function isCompletedAction(term: Term): boolean {
-  if (term.type === 'subject') return term.isCompleted || COMPLETED_HINT.test(term.symbol);
-  return term.type === 'paid' || term.type === 'received';
-}
 
 /** The last verb before the value decides; without one, the first verb after it in the same clause. */
 function isUnrealized(terms: Term[]): boolean {

@@ -1,7 +1,7 @@
 import type { City } from '../../../cities/endpoints.ts';
 import { compilePattern, matchesPattern } from '../terms/rewrite-terms.ts';
 import { filterTerms, hasTerm, type Term } from '../terms/term.ts';
-import { isValue } from './split-segments.ts';
+import { isValue } from './term-kinds.ts';
 
 const SAME_PLACE = compilePattern('la|ali|mesmo|mesma|there|same');
 const ALL_ENTRIES = compilePattern('(?:tudo|ambos|all|both) (?:{word} )?<(?:date|city)>');

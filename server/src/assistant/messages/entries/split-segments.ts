@@ -1,8 +1,8 @@
 import { maxBy, range } from 'es-toolkit';
 import { hasTerm, SUBJECT_PRIORITY, type Term } from '../terms/term.ts';
 import { ARTICLES, PREPOSITIONS } from '../vocabulary/common-words.ts';
+import { isBoundary, isValue } from './term-kinds.ts';
 
-const VALUE_TYPES: Term['type'][] = ['amount', 'fallbackAmount', 'unknownAmount', 'liters', 'literPrice', 'unitPrice'];
 /** Bounds the work for each value, which keeps the time linear. */
 const MAX_SCORED_TERM_COUNT = 24;
 
@@ -22,14 +22,6 @@ const BOUNDARY_SCORES: Partial<Record<Term['type'], number>> = {
   quantity: 1,
 };
 const SCORES = { subject: 10, hint: 4, trailingSubject: 5, brokenPhrase: -8, repeatedDetail: -6, lineBreak: 20 };
-
-export function isValue(term: Term): boolean {
-  return VALUE_TYPES.includes(term.type);
-}
-
-export function isBoundary(term: Term): boolean {
-  return ['sentenceEnd', 'contrast', 'conjunction', 'addition', 'comma'].includes(term.type);
-}
 
 function scoreSubject(terms: Term[]): number {
   if (hasTerm(terms, 'liters', 'literPrice')) return SCORES.subject;

@@ -1,8 +1,9 @@
 import { distance } from 'fastest-levenshtein';
+import { MONTH_PATTERNS, RELATIVE_DAYS, WEEKDAY_PATTERNS } from '../vocabulary/calendar-words.ts';
 import { STOP_WORDS } from '../vocabulary/common-words.ts';
-import { CUE_WORDS } from '../vocabulary/cues.ts';
-import { UNIT_WORDS } from '../vocabulary/number-roles.ts';
-import { CURRENCY_WORDS, NUMBER_WORDS } from '../vocabulary/number-words.ts';
+import { CUE_RULES } from '../vocabulary/cues.ts';
+import { ROLE_RULES } from '../vocabulary/number-roles.ts';
+import { CURRENCY_WORDS, MULTIPLIER_WORDS, NUMBER_WORDS } from '../vocabulary/number-words.ts';
 import { splitPhrases } from '../vocabulary/phrase-list.ts';
 import { CATEGORY_VOCABULARIES } from '../vocabulary/subjects.ts';
 import type { Term } from './term.ts';
@@ -10,6 +11,8 @@ import type { Term } from './term.ts';
 const MIN_CORRECTED_LENGTH = 4;
 const MIN_LENGTH_FOR_OMISSION = 6;
 const MIN_LENGTH_FOR_ANY_EDIT = 7;
+const DIMINUTIVE_ENDING = /z?inh[oa]s?$/;
+const VERB_ENDING = /(ei|ou)$/;
 
 /** Spellings that sound alike in Brazilian Portuguese, each reduced to one form. */
 const SOUND_REPLACEMENTS: [RegExp, string][] = [
@@ -47,12 +50,14 @@ const TARGET_WORDS = [...FREQUENT_WORDS, ...SUBJECT_WORDS, ...LONG_NUMBER_WORDS]
   (word) => !word.includes(' ') && word.length >= MIN_CORRECTED_LENGTH,
 );
 
-const KNOWN_WORDS = new Set([
-  ...[...TARGET_WORDS, ...SUBJECT_WORDS].flatMap((phrase) => phrase.split(' ')),
-  ...[STOP_WORDS, CUE_WORDS, UNIT_WORDS, CURRENCY_WORDS, NUMBER_WORDS.keys(), LOOKALIKE_WORDS].flatMap((words) => [
-    ...words,
-  ]),
-]);
+const KNOWN_PHRASES = [
+  [...STOP_WORDS, ...CURRENCY_WORDS, ...NUMBER_WORDS.keys(), ...MULTIPLIER_WORDS.keys()],
+  [FREQUENT_WORDS, SUBJECT_WORDS, LOOKALIKE_WORDS, MONTH_PATTERNS, WEEKDAY_PATTERNS].flat(),
+  RELATIVE_DAYS.map(([pattern]) => pattern),
+  CUE_RULES.flatMap(([, patterns]) => patterns),
+  ROLE_RULES.flatMap((rule) => rule.patterns),
+].flat();
+const KNOWN_WORDS = new Set(KNOWN_PHRASES.join(' ').match(/[a-z]+/g));
 
 function createSoundKey(word: string): string {
   return SOUND_REPLACEMENTS.reduce((key, [pattern, replacement]) => key.replace(pattern, replacement), word);
@@ -74,12 +79,23 @@ export function isMisspelling(typed: string, target: string): boolean {
   return target.length >= minLength && distance(typed, target) === 1;
 }
 
+/** "Almocinho" gives "almoco" and "pneuzinho" gives "pneu". */
+function findDiminutiveBase(word: string): string | undefined {
+  const stem = word.replace(DIMINUTIVE_ENDING, '');
+  return stem === word
+    ? undefined
+    : ['', 'o', 'a', 'e'].map((vowel) => stem + vowel).find((base) => TARGET_WORDS.includes(base));
+}
+
 function correctWord(word: string): string {
   if (word.length < MIN_CORRECTED_LENGTH || !/^[a-z]+$/.test(word)) return word;
   if (KNOWN_WORDS.has(word) || KNOWN_WORDS.has(word.replace(/s$/, ''))) return word;
-  return (
-    TARGET_BY_SOUND_KEY.get(createSoundKey(word)) ?? TARGET_WORDS.find((target) => isMisspelling(word, target)) ?? word
-  );
+  const target =
+    TARGET_BY_SOUND_KEY.get(createSoundKey(word)) ??
+    TARGET_WORDS.find((candidate) => isMisspelling(word, candidate)) ??
+    findDiminutiveBase(word);
+  // A past-tense verb is no misspelling of a noun: "aluguei" is not "aluguel".
+  return target && (!VERB_ENDING.test(word) || /[iu]$/.test(target)) ? target : word;
 }
 
 /** Replaces an unknown word by the vocabulary word that sounds the same or is one slip away. */

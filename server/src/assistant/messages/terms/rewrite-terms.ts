@@ -15,7 +15,11 @@ const PLACEHOLDERS: Record<string, string> = {
 
 /** Compiles alternatives that match whole symbols, separated by single spaces. See `PLACEHOLDERS` for shorthands. */
 export function compilePattern(...alternatives: string[]): RegExp {
-  const source = alternatives.join('|').replace(/\{[a-z]+\}/g, (name) => PLACEHOLDERS[name] ?? name);
+  const source = alternatives
+    .join('|')
+    .replace(/\{[a-z]+\}/g, (name) => PLACEHOLDERS[name] ?? name)
+    // A lookbehind starts at the start of a symbol too: (?<=a ) must not match the end of "pra ".
+    .replace(/\(\?<[=!]/g, String.raw`$&(?<!\S)`);
   return new RegExp(`(?<= )(?:${source})(?= )`, 'g');
 }
 

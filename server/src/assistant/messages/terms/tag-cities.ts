@@ -8,6 +8,7 @@ import {
   CITY_NICKNAMES,
   LOCATION_PREFIX,
   NON_LOCATION_PREFIX,
+  ORIGIN_PREFIX,
   RESERVED_NAME_KEYS,
   ROUTE_CONNECTORS,
   TOPONYM_PATTERN,
@@ -88,7 +89,8 @@ function isRouteEnd(terms: Term[], index: number): boolean {
   if (LOCATION_PREFIX.test(prefix)) return false;
   const isLinkedTo = (direction: number): boolean =>
     isCityAt(direction) || (isConnectorAt(direction) && isCityAt(2 * direction));
-  return NON_LOCATION_PREFIX.test(prefix) || isLinkedTo(1) || isLinkedTo(-1);
+  const isOrigin = ORIGIN_PREFIX.test(prefix) && isConnectorAt(1) && /^[a-z]{3}/.test(getSymbol(terms, index + 2));
+  return isOrigin || NON_LOCATION_PREFIX.test(prefix) || isLinkedTo(1) || isLinkedTo(-1);
 }
 
 /** Tags the towns where something happened. Thousands of towns are also everyday words, so a name needs evidence. */

@@ -6,6 +6,7 @@ import { scanTerms, type Reading } from './rewrite-terms.ts';
 import { filterTerms, getSymbol, SUBJECT_PRIORITY, type Term } from './term.ts';
 
 const SUBJECT_LOOKBACK_TERM_COUNT = 4;
+const SLANG_THOUSAND_PATTERN = /^(pau|conto)s?$/;
 const ENGLISH_DIGIT_PATTERN = /^(one|two|three|four|five|six|seven|eight|nine)$/;
 /** A number after one of these is a label, so it does not continue: "dia 5 e 40 de janta". */
 const LABEL_WORDS = new Set(['dia', 'km', 'br', 'aro']);
@@ -15,7 +16,9 @@ function isSeparateGroup(terms: Term[], startIndex: number, tail: NumeralReading
   const nextSymbol = getSymbol(terms, tail.endIndex);
   if (tail.value < 10 && terms[tail.endIndex]?.type === 'subject') return true;
   if (UNIT_WORDS.has(nextSymbol)) return nextSymbol !== 'km' && !/^(mil|k)$/.test(getSymbol(terms, startIndex));
-  const subject = terms[tail.endIndex + (CURRENCY_WORDS.has(nextSymbol) ? 2 : 1)];
+  const prepositionIndex = tail.endIndex + (CURRENCY_WORDS.has(nextSymbol) ? 1 : 0);
+  if (!PREPOSITIONS.has(getSymbol(terms, prepositionIndex))) return false;
+  const subject = terms[prepositionIndex + 1];
   if (subject?.type !== 'subject' || subject.priority === SUBJECT_PRIORITY.hint) return false;
   const precedingTerms = terms.slice(Math.max(0, startIndex - SUBJECT_LOOKBACK_TERM_COUNT), startIndex);
   const precedingSubject = filterTerms(precedingTerms, 'subject').at(-1);
@@ -55,8 +58,21 @@ function readSpokenTail(terms: Term[], startIndex: number, whole: NumeralReading
 function readCurrencyHalf(terms: Term[], whole: NumeralReading): NumeralReading | null {
   const endIndex = skipHalf(terms, whole.endIndex);
   if (!endIndex) return null;
-  const multiplier = /^(pau|conto)/.test(getSymbol(terms, whole.endIndex - 1)) ? 1_000 : 1;
+  const multiplier = SLANG_THOUSAND_PATTERN.test(getSymbol(terms, whole.endIndex - 1)) ? 1_000 : 1;
   return { value: (whole.value + 0.5) * multiplier, endIndex };
+}
+
+/** Nobody buys R$ 3 of diesel or hauls for R$ 3, so next to those "três pau" is 3,000. */
+function isSlangThousand(terms: Term[], currencyIndex: number): boolean {
+  const neighbours = terms.slice(Math.max(0, currencyIndex - 3), currencyIndex + 3);
+  const subjects = filterTerms(neighbours, 'subject');
+  const isLargePurchase =
+    subjects.length > 0 && subjects.every(({ categoryId }) => ['fuel', 'freight'].includes(categoryId));
+  return (
+    isLargePurchase &&
+    SLANG_THOUSAND_PATTERN.test(getSymbol(terms, currencyIndex)) &&
+    getSymbol(terms, currencyIndex + 2) !== 'litro'
+  );
 }
 
 function readNumber(terms: Term[], index: number): Reading | null {
@@ -76,7 +92,8 @@ function readNumber(terms: Term[], index: number): Reading | null {
   const hasCurrency = hasPrefix || whole !== numeral || endIndex > extended.endIndex;
   // "Um" and "one" on their own are articles or pronouns.
   if (value === 1 && !hasCurrency && getSymbol(terms, index) !== '1') return null;
-  return { termCount: endIndex - index, meaning: { type: 'number', value, decimalValue, hasCurrency } };
+  const scale = value < 10 && isSlangThousand(terms, endIndex - 1) ? 1_000 : 1;
+  return { termCount: endIndex - index, meaning: { type: 'number', value: value * scale, decimalValue, hasCurrency } };
 }
 
 /** Turns each numeral, with its currency and cents, into one `number` term. */

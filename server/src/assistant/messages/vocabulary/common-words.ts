@@ -54,6 +54,7 @@ export const STOP_WORDS = new Set([
     bom, boa, dia, tarde, noite, manha, cedo, madrugada, anota, anote, lanca, registra, marca, bota, coloca, poe,
     valeu, obrigado, blz, beleza, kkk, kkkk, rs, pix, dinheiro, cartao, credito, debito, vista, especie, boleto, conta,
     valor, cerca, quase, menos, ou, ida, volta, parei, passei, fiz, tomei, peguei, tive, dei, acabei, primeiro, segundo,
+    pediu, queria, fez, mim, ainda, logo, cliente, transportadora, client,
     i, we, he, it, they, was, is, were, had, have, got, at, by, with, from, that, this, just, about, around, like, well,
     okay, please, add, log, here, there, now, cash, card, credit, debit, morning, night, only, one, way, back, /, x`),
 ]);

@@ -85,12 +85,15 @@ export const CUE_RULES: [cue: Cue, patterns: string[]][] = [
     ],
   ],
   ['received', [RECEIVED, `(?<=${PAYER} (?:(?:ja|me|just|finally|<date>) )?)${PAYER_VERB}`, `pix d[oa] ${PAYER}`]],
-  ['credited', ['caiu|cairam|entrou|entraram|pingou|came in|got(?= <amount> (?:for|from))|made(?= <amount>)']],
+  [
+    'credited',
+    ['caiu|pagou|tirei|cairam|entrou|entraram|pingou|came in|got(?= <amount> (?:for|from))|made(?= <amount>)'],
+  ],
   ['paid', [PAID, '(?:dei|deixei|botei|coloquei|pus|meti|put|gave)(?=(?: (?:mais|uns|in))? <(?:amount|liters)>)']],
   [
     'total',
     [
-      '(?:no |in |valor )?total|totalizando|totalizou|ao todo|somando|(?:deu|ficou|foi) tudo|tudo (?:deu|ficou|por)|altogether|=',
+      '(?:no |in |valor )?total|totalizando|totalizou|ao todo|somando|somou|somaram|(?:deu|ficou|foi) tudo|tudo (?:deu|ficou|por)|altogether|=',
     ],
   ],
   ['result', ['deu|ficou|saiu|foi|foram|fechou|came to|came out|was']],
@@ -103,7 +106,7 @@ export const CUE_RULES: [cue: Cue, patterns: string[]][] = [
     'status',
     [
       createAlternation(`tou, estou, estamos, cheguei, chego, chegando, saindo, carreguei, carregando, carregado, rodei,
-        parado, fila, transito, velocidade, tenho, tem, meta, media, im, arrived, arriving, stuck, driving, loaded, traffic`),
+        parado, fila, transito, velocidade, tenho, tem, meta, media, teste, testando, test, im, arrived, arriving, stuck, driving, loaded, traffic`),
       'to(?= (?:em|na|no|aqui|com|a) )',
     ],
   ],
@@ -111,6 +114,3 @@ export const CUE_RULES: [cue: Cue, patterns: string[]][] = [
   ['conjunction', ['e|and|ai']],
   ['comma', [',']],
 ];
-
-/** Spelling correction leaves these words alone. */
-export const CUE_WORDS = CUE_RULES.flatMap(([, patterns]) => patterns.join(' ').match(/[a-z]+/g) ?? []);

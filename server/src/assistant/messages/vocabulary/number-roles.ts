@@ -3,11 +3,14 @@ import { createAlternation, splitPhrases } from './phrase-list.ts';
 /**
  * - `amount`: money paid or received.
  * - `fallbackAmount`: money only when the entry states no other ("quarto 120", "era 650").
+ * - `tendered`, `change`: cash handed over and handed back.
  * - `label`: a number that no field of an entry uses.
  */
 export type NumberRole =
   | 'amount'
   | 'fallbackAmount'
+  | 'tendered'
+  | 'change'
   | 'unitPrice'
   | 'literPrice'
   | 'liters'
@@ -53,6 +56,18 @@ const IDENTIFIER = createAlternation(`numero, nr, senha, telefone, fone, zap, cp
 
 /** Applied in order; a number takes the role of the first rule that matches it. */
 export const ROLE_RULES: RoleRule[] = [
+  {
+    role: 'tendered',
+    patterns: [
+      '(?:com|dei)(?: uma)? nota de {money}',
+      '(?<=with a ){money} (?:note|bill)',
+      String.raw`(?<=(?:dei|com|gave|with) ){money}(?= (?:\S+ ){0,5}(?:troco|voltou|change) )`,
+    ],
+  },
+  {
+    role: 'change',
+    patterns: ['(?:voltou )?{money} (?:de troco|in change)', '(?:troco|voltou)(?: (?:de|foi))? {money}'],
+  },
   { role: 'label', patterns: ['{number} km (?:/|por|per) (?:litros?|h|hora|hour)', '{number} (?:por hora|kmh|kml)'] },
   {
     role: 'label',
@@ -70,11 +85,10 @@ export const ROLE_RULES: RoleRule[] = [
   {
     role: 'label',
     patterns: [
-      `(?:troco|desconto|change|discount)(?: (?:de|foi|of|was))? {money}(?<!(?:com|with) (?:o |the |a )?(?:desconto|discount) (?:foi |was )?{money})`,
-      '{money} (?:de|in|of) (?:troco|desconto|change|discount)',
-      '{money} (?:off|discount|change|note|bill)',
-      '(?:com|dei|with)(?: uma)? nota de {money}',
-      '(?:falta|faltam|faltando|faltou|resta|restam|sobrou|sobraram|voltou|devendo|owes?)(?: (?:so|ainda|uns|receber|pagar|me))* {money}',
+      '(?:desconto|discount) (?:de|of) {money}',
+      '(?<!(?:com|with) (?:o |the |a )?)(?:desconto|discount) {money}',
+      '{money} (?:de desconto|off|discount)',
+      '(?:falta|faltam|faltando|faltou|resta|restam|sobrou|sobraram|devendo|owes?)(?: (?:so|ainda|uns|receber|pagar|me))* {money}',
       '{money} (?:left|remaining|a receber|pra receber)',
       '(?:not|e nao|em vez de|ao inves de|instead of) {money}',
     ],
@@ -93,26 +107,41 @@ export const ROLE_RULES: RoleRule[] = [
     patterns: [`{number} litros?(?= (?:de |of )?${ARLA})`, `(?<=${ARLA} (?:, )?){number} litros?(?! (?:de|of) <fuel)`],
   },
   { role: 'liters', patterns: ['{number} litros?', '(?<!{money} )litros {number}'] },
-  { role: 'quantity', patterns: ['{number}(?= x)', `{number} ${createAlternation(COUNTED_UNITS)}`], max: 100 },
+  {
+    role: 'liters',
+    patterns: [String.raw`(?<=<fuel:\S+> (?:\S+ )?){number}(?= (?:x|a|at) \$?\d\.\d+ )`, '{number}(?= x <literPrice>)'],
+    max: 999,
+  },
+  {
+    role: 'fallbackAmount',
+    patterns: [String.raw`(?<=(?:${TRUCK_MODEL}|${NUMBERED_THING}|<\S+:(?:quarto|room|praca|bomba|posto)>) ){integer}`],
+  },
+  {
+    role: 'quantity',
+    patterns: ['{integer}(?= x (?!<liters>))', `{number} ${createAlternation(COUNTED_UNITS)}`],
+    max: 100,
+  },
   { role: 'label', patterns: ['(?<=(?:os|as|nos|nas|dos|das|pelos|pelas|the|all|both) ){integer}'], max: 12 },
   {
     role: 'quantity',
     patterns: [
-      String.raw`{integer}(?= (?:<\S+s(?:_\S+)?>|[a-z]{3,}s(?<!mais|depois|apos|menos|atras)) )`,
-      '{integer}(?= {subject} (?:\\S+ ){0,3}{money})',
+      String.raw`\d\d?(?= (?:<\S+s(?:_\S+)?>|(?!mais|depois|apos|menos|atras)[a-z]{3,}s) )`,
+      String.raw`\d\d?(?= {subject} (?:\S+ ){0,3}{money})`,
     ],
     max: 12,
   },
   {
     role: 'quantity',
-    patterns: [String.raw`{integer}(?= <\S+s> (?:\S+ ){0,2}(?:a|de|at|por|deu|total) {money})`],
+    patterns: [String.raw`\d\d?(?= <\S+s> (?:\S+ ){0,2}(?:a|de|at|por|deu|total) {money})`],
     max: 40,
   },
   {
     role: 'literPrice',
     patterns: [
-      String.raw`(?<=(?:<fuel:\S+>|<liters>)(?: (?:{word}|[,.]|<city>|<date>|{money})){0,6} )(?<! e ){money}(?! (?:de|no|na|on|for) <(?!fuel|city))`,
+      String.raw`(?<=(?:<fuel:\S+>|<liters>)(?: (?:{word}|[,.]|<city>|<date>|{money})){0,6} )(?<!e )\$?\d\d?(?:\.\d+)?(?! (?:de|no|na|on|for) <(?!fuel|city))`,
+      String.raw`(?<=(?:<fuel:\S+>|<liters>)(?: \S+){0,4} (?:a|at|x|ta|tava|preco) ){money}`,
       String.raw`(?<=(?:a|at) ){money}(?= (?:\S+ ){0,4}<liters>)`,
+      '{money}(?= x <liters>)',
     ],
     min: 2.5,
     max: 12,
@@ -131,7 +160,6 @@ export const ROLE_RULES: RoleRule[] = [
       '(?<=(?:era|seria|custava|pediu|pediram|queria|queriam|orcou|tava|quoted|asked|wanted|was) (?:me |for |de )?){money}(?= (?:\\S+ ){0,8}(?:{money}))(?! (?:\\S+ ){0,3}{subject})',
       '(?<=de ){money}(?= por {money})',
       String.raw`(?<=<freight:(?:frete|freight)\S*> (?:(?:e|era|foi|total|fechado|is|was) )?(?:de|of|era|e|is) ){money}`,
-      String.raw`(?<=(?:${TRUCK_MODEL}|${NUMBERED_THING}|<\S+:(?:quarto|room|praca|bomba|posto)>) ){integer}`,
       String.raw`(?<=<maintenance:(?:pneus?|tires?|tyres?)> )(?:215|235|275|295|385|1000|1100)(?= (?:\S+ ){0,4}{money})`,
     ],
   },

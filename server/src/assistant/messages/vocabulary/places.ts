@@ -16,11 +16,13 @@ export const VENUE_PREFIX = compileEnding(
 
 /** Words that introduce a destination, or the name of a business, road or person. */
 export const NON_LOCATION_PREFIX =
-  compileEnding(`pra, pro, p, p /, ate, sentido, destino, rumo a, to, towards, rodovia, rua,
+  compileEnding(`pra, pro, p, p /, ate, sentido, destino, rumo a, to, towards, rodovia, ponte, ponte rio, rua,
   avenida, av, via, transportadora, cliente, seu, dona, viacao`);
 export const BUSINESS_PREFIX = compileEnding(
   'posto, restaurante, churrascaria, hotel, pousada, oficina, no, na, do, da, at',
 );
+
+export const ORIGIN_PREFIX = compileEnding('(?:frete|carga|viagem|freight|load|trip) (?:de|from)');
 
 /** Words that join an origin to a destination. */
 export const ROUTE_CONNECTORS = new Set(splitPhrases('pra, pro, a, ate, x, to, p'));
