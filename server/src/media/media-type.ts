@@ -25,3 +25,7 @@ export async function detectMediaMime(content: Buffer): Promise<MediaMime> {
   }
   return mime;
 }
+
+export function isAudioMime(mime: MediaMime): mime is AudioMime {
+  return mime.startsWith('audio/');
+}

@@ -1,3 +1,5 @@
+import { createRecord } from './sync-client.ts';
+
 function createMp4Header(majorBrand) {
   return Buffer.from(`\0\0\0\x18ftyp${majorBrand}\0\0\0\0isommp42`, 'latin1');
 }
@@ -16,4 +18,12 @@ export const FILE_HEADERS = {
 export async function uploadTestFile(user, content = FILE_HEADERS.jpeg) {
   const { body } = await user.api.post('/media').attach('file', content, 'upload').expect(201);
   return body.storageKey;
+}
+
+/** Creates an entry with one attachment, of a new upload unless `storageKey` is given. */
+export async function attachTestFile(user, { storageKey: givenKey, ...entryFields } = {}) {
+  const storageKey = givenKey ?? (await uploadTestFile(user));
+  const entry = await createRecord(user, 'entry', entryFields);
+  await createRecord(user, 'attachment', { entryId: entry.id, storageKey });
+  return { entry, storageKey };
 }
