@@ -1,0 +1,18 @@
+export interface Random {
+  /** Gives an integer from `min` to `max`, both included. */
+  getInteger(min: number, max: number): number;
+  pickItem<Item>(items: readonly Item[]): Item;
+}
+
+const MODULUS = 2 ** 31 - 1;
+const MULTIPLIER = 48_271;
+
+/** A Lehmer generator: the same positive `seed` gives the same sequence. */
+export function createRandom(seed: number): Random {
+  let state = seed;
+  function getInteger(min: number, max: number): number {
+    state = (state * MULTIPLIER) % MODULUS;
+    return min + (state % (max - min + 1));
+  }
+  return { getInteger, pickItem: (items) => items[getInteger(0, items.length - 1)]! };
+}
