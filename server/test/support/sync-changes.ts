@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
 const MINUTE_MS = 60_000;
-export const DAY_MS = 24 * 60 * MINUTE_MS;
 
 let lastStampMs = 0;
 let plateCount = 0;

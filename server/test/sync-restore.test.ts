@@ -1,0 +1,131 @@
+import { expect, it, onTestFinished } from 'vitest';
+import { getDatabaseName, replaceDatabaseName, runMaintenanceQuery } from '../dev/database.ts';
+import { startNewEpoch } from '../src/sync/epoch.ts';
+import { buildChange, buildDeletion, buildEdit, FINISHED, getMinutesFromNow, STARTED } from './support/sync-changes.ts';
+import {
+  createRecord,
+  pull,
+  pullData,
+  pullRecord,
+  pullType,
+  push,
+  pushApplied,
+  pushOne,
+} from './support/sync-client.ts';
+import { startTestServer } from './support/test-server.ts';
+import { createAuthenticatedClient, createTestDriver, createTestOwner } from './support/test-users.ts';
+
+/** A fleet whose server can be stopped, to copy its database, and started again on the original or the copy. */
+async function createRestorableFleet() {
+  let server = await startTestServer();
+  onTestFinished(() => server.stop());
+  const { databaseUrl } = server;
+  const backupName = `${getDatabaseName(databaseUrl)}_backup`;
+  const owner = await createTestOwner(server, { pro: true });
+  const driver = await createTestDriver(server, owner);
+
+  async function startServer(url) {
+    server = await startTestServer({ databaseUrl: url });
+    for (const user of [owner, driver]) user.api = createAuthenticatedClient(server, user.token);
+  }
+
+  return {
+    owner,
+    driver,
+    createTruck: () => createRecord(owner, 'truck', { odometerKm: 100_000 }, { updatedAt: getMinutesFromNow(-60) }),
+    createTrip: (truck, fields) =>
+      createRecord(owner, 'trip', { driverId: driver.user.driverId, truckId: truck.id, ...fields }),
+    async createBackup() {
+      await server.stop();
+      await runMaintenanceQuery(databaseUrl, `create database ${backupName} template ${getDatabaseName(databaseUrl)}`);
+      await startServer(databaseUrl);
+    },
+    async restoreBackup({ startsNewEpoch = true } = {}) {
+      await server.stop();
+      await startServer(replaceDatabaseName(databaseUrl, backupName));
+      if (startsNewEpoch) await startNewEpoch(server.database);
+    },
+  };
+}
+
+function listContents({ records }) {
+  return records
+    .map(({ type, id, data }) => ({ type, id, data }))
+    .sort((first, second) => first.id.localeCompare(second.id));
+}
+
+it('resets a cursor from before the restore and names the new epoch', async () => {
+  const { owner, createBackup, restoreBackup } = await createRestorableFleet();
+  await createBackup();
+  const before = await pull(owner);
+
+  await restoreBackup();
+
+  const after = await pull(owner, before.cursor);
+  expect(after).toMatchObject({ reset: true, records: before.records });
+  expect(after.epoch).not.toBe(before.epoch);
+});
+
+it('does not reset a phone that is ahead of a backup restored without a new epoch', async () => {
+  const { owner, createBackup, restoreBackup } = await createRestorableFleet();
+  await createBackup();
+  await createRecord(owner, 'entry');
+  const { cursor } = await pull(owner);
+
+  await restoreBackup({ startsNewEpoch: false });
+
+  expect(await pull(owner, cursor)).toMatchObject({ reset: false, records: [] });
+});
+
+it("rebuilds a fleet from the records on the owner's phone", async () => {
+  const { owner, createTruck, createTrip, createBackup, restoreBackup } = await createRestorableFleet();
+  const deletedEntry = await createRecord(owner, 'entry');
+  await createBackup();
+  const trip = await createTrip(await createTruck(), FINISHED);
+  const items = [{ type: 'commission', sourceId: trip.id, amountCents: 45_000 }];
+  const settlement = buildChange('settlement', { driverId: trip.data.driverId, status: 'closed', items });
+  await pushApplied(owner, buildChange('entry', { tripId: trip.id }), settlement, buildDeletion(deletedEntry));
+  const held = await pull(owner);
+  await restoreBackup();
+
+  await push(owner, held.records);
+
+  expect(listContents(await pull(owner))).toEqual(listContents(held));
+});
+
+it.each([
+  ['unchanged', (truck) => truck],
+  ['edited', (truck) => buildEdit(truck, { model: 'Scania', odometerKm: undefined })],
+])('counts km and freight once for a truck that was %s since the backup', async (_name, buildTruckChange) => {
+  const { owner, createTruck, createTrip, createBackup, restoreBackup } = await createRestorableFleet();
+  const truck = await createTruck();
+  const trip = await createTrip(truck, STARTED);
+  await createBackup();
+  await push(owner, [buildTruckChange(truck), buildEdit(trip, FINISHED)]);
+  const held = await pull(owner);
+  await restoreBackup();
+
+  await push(owner, held.records);
+
+  expect((await pullData(owner, truck)).odometerKm).toBe(100_600);
+  expect(await pullType(owner, 'entry')).toMatchObject([{ data: { amountCents: 500_000 } }]);
+});
+
+it("lets a driver's trip wait for the owner's phone", async () => {
+  const { driver, createTruck, createTrip, createBackup, restoreBackup } = await createRestorableFleet();
+  await createBackup();
+  const heldTrip = await pullRecord(driver, await createTrip(await createTruck(), STARTED));
+  await restoreBackup();
+
+  expect((await pushOne(driver, heldTrip)).code).toBe('missing_parent');
+});
+
+it("does not reject a driver's entry that the owner's phone restored first", async () => {
+  const { owner, driver, createBackup, restoreBackup } = await createRestorableFleet();
+  await createBackup();
+  const entry = await createRecord(driver, 'entry');
+  await restoreBackup();
+  await pushApplied(owner, entry);
+
+  expect((await pushOne(driver, entry)).status).toBe('superseded');
+});
