@@ -45,8 +45,8 @@ async function lockFleets(transaction: Transaction, ownerIds: string[]): Promise
 }
 
 async function joinFleet(transaction: Transaction, actor: Actor, inviteCode: string): Promise<void> {
-  const invitingFleet = await findInvitedDriver(transaction, inviteCode);
-  await lockFleets(transaction, invitingFleet ? [actor.ownerId, invitingFleet.ownerId] : [actor.ownerId]);
+  const unlockedDriver = await findInvitedDriver(transaction, inviteCode);
+  await lockFleets(transaction, unlockedDriver ? [actor.ownerId, unlockedDriver.ownerId] : [actor.ownerId]);
 
   // Both are read under the locks: a concurrent request may have consumed the code or moved the user.
   const driver = await findInvitedDriver(transaction, inviteCode);

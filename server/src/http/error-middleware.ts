@@ -1,6 +1,6 @@
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
-import { isConnectionError } from '../database/connection-errors.ts';
+import { isTransientError } from '../database/transient-errors.ts';
 import { ApiError } from './api-error.ts';
 import { ERROR_STATUSES } from './error-codes.ts';
 
@@ -18,7 +18,7 @@ function convertToApiError(error: unknown): ApiError {
       return new ApiError('invalid_request', 'body: is not a valid JSON object');
     return new ApiError('invalid_request', error.message);
   }
-  if (isConnectionError(error)) return new ApiError('service_unavailable', 'A backing service is unreachable');
+  if (isTransientError(error)) return new ApiError('service_unavailable', 'The database is temporarily unavailable');
   return new ApiError('internal_error', 'The server failed to handle the request');
 }
 

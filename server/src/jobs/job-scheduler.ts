@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import PgBoss from 'pg-boss';
 import type { Dependencies } from '../dependencies.ts';
 import { SCHEDULED_JOBS } from './scheduled-jobs.ts';
@@ -9,10 +10,15 @@ export async function startJobScheduler(dependencies: Dependencies): Promise<PgB
   const { database, logger } = dependencies;
   const scheduler = new PgBoss({ db: { executeSql: (text, values) => database.$client.query(text, values) } });
   scheduler.on('error', (error) => logger.error({ err: error }, 'Job scheduler failed'));
-  await scheduler.start();
+
+  await database.transaction(async (transaction) => {
+    // pg-boss deadlocks when two processes create its queues at once.
+    await transaction.execute(sql`select pg_advisory_xact_lock(hashtext('trecho job queues'))`);
+    await scheduler.start();
+    for (const { name } of SCHEDULED_JOBS) await scheduler.createQueue(name);
+  });
 
   for (const { name, cron, run } of SCHEDULED_JOBS) {
-    await scheduler.createQueue(name);
     await scheduler.schedule(name, cron);
     await scheduler.work(name, { pollingIntervalSeconds: POLLING_INTERVAL_SECONDS }, () =>
       // Not rethrown: pg-boss would store the error with its query parameters, and the next run repeats the work.

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import supertest from 'supertest';
-import { afterAll, beforeAll } from 'vitest';
+import { afterAll, beforeAll, onTestFinished } from 'vitest';
 import { transcribeSimulated } from '../../dev/simulated-transcriber.ts';
 import { createApp } from '../../src/app.ts';
 import { createDocumentReader } from '../../src/assistant/documents/document-reader.ts';
@@ -49,6 +49,13 @@ export async function startTestServer({ databaseUrl: existingDatabaseUrl, settin
       await database.$client.end();
     },
   };
+}
+
+/** A server that stops when the current test ends. */
+export async function startServerForTest(overrides = {}) {
+  const server = await startTestServer(overrides);
+  onTestFinished(() => server.stop());
+  return server;
 }
 
 /** One server for all tests of a file. The returned object is filled before the first test. */

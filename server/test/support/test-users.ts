@@ -42,3 +42,9 @@ export async function createTestDriver(server, owner, fields = {}) {
   const { body } = await driver.api.post('/auth/invite').send({ inviteCode }).expect(200);
   return { ...driver, user: body.user };
 }
+
+/** Opens another session of a test user, as a second phone would. Returns `{ token, user, api }`. */
+export async function logInTestUser(server, { user }, password = TEST_PASSWORD) {
+  const { body } = await server.api.post('/auth/login').send({ email: user.email, password }).expect(200);
+  return { ...body, api: createAuthenticatedClient(server, body.token) };
+}
