@@ -9,7 +9,12 @@ export interface Label {
 }
 
 /** Distance between the centres of a form field's label and its value, in text heights. */
-const MAX_FIELD_HEIGHT = 3.6;
+const MAX_FIELD_HEIGHT = 6;
+/** Neighbouring columns put rows of their own between a label and its value. */
+const MAX_FIELD_ROW_COUNT = 8;
+
+/** Words that belong to a label although the phrase that was searched for omits them. */
+const LABEL_OPENING_PATTERN = /(?:valor|vlr?|total|data|hora|[^a-z]|d[aeo]|\b[a-z]\b)*$/;
 
 export function findLabels(rows: Row[], phrases: readonly string[]): Label[] {
   return rows
@@ -34,9 +39,11 @@ export function getCellsToTheRight(rows: Row[], cell: Cell): Cell[] {
  * on the right, because forms align a label left and its value right. `rows` must be the whole document.
  */
 export function getCellsBelow(rows: Row[], { cell, prefix }: Label): Cell[] {
-  const left = cell.left + ((cell.right - cell.left) * prefix.length) / cell.foldedText.length;
+  // OCR may join the previous column's label to this one.
+  const previousLabel = prefix.replace(LABEL_OPENING_PATTERN, '');
+  const left = cell.left + ((cell.right - cell.left) * previousLabel.length) / cell.foldedText.length;
   const right = getCellsToTheRight(rows, cell)[0]?.left ?? Infinity;
-  for (const row of rows.slice(cell.rowIndex + 1, cell.rowIndex + 6)) {
+  for (const row of rows.slice(cell.rowIndex + 1, cell.rowIndex + 1 + MAX_FIELD_ROW_COUNT)) {
     const cells = row.cells.filter((other) => {
       const offsetY = other.centerY - cell.centerY;
       const isNear = offsetY > 0 && offsetY < Math.max(cell.height, other.height) * MAX_FIELD_HEIGHT;

@@ -25,6 +25,8 @@ export interface AmountChecks {
 }
 
 const TOTALS_LABELS = ['total', 'a pagar', 'forma de pagamento', 'forma pagamento'];
+/** In text heights. */
+const MAX_COLUMN_OFFSET = 2;
 const FOOTER_PATTERN = /tribut|impost|chave|consult|protocolo|icms|ibpt/;
 
 function getRowAmounts(rows: Row[]): PrintedAmount[] {
@@ -51,7 +53,10 @@ export function findTotalsRowIndex(rows: Row[]): number {
 
 function sumItems(itemRows: Row[]): number | null {
   const headerIndex = itemRows.findIndex((row) => ITEM_HEADER_PATTERN.test(row.foldedText));
-  const amounts = getRowAmounts(itemRows.slice(headerIndex + 1));
+  const lastAmounts = getRowAmounts(itemRows.slice(headerIndex + 1));
+  // An item that wraps ends its first row with the unit price, short of the totals column.
+  const columnRight = Math.max(...lastAmounts.map(({ cell }) => cell.right));
+  const amounts = lastAmounts.filter(({ cell }) => columnRight - cell.right < cell.height * MAX_COLUMN_OFFSET);
   const discounts = amounts.filter(({ cell }) => /^-\s?\d/.test(cell.foldedText));
   return amounts.length > 0 ? sumCents(amounts) - 2 * sumCents(discounts) : null;
 }

@@ -3,7 +3,7 @@ import type { DocumentType } from './document-type.ts';
 /** Groups of labels of the amount, most authoritative first. Labels within a group are equivalent. */
 type LabelRanking = string[][];
 
-const PAYABLE = ['a pagar', 'valor pagar', 'total pagar', 'valor liquido', 'total liquido', 'total geral'];
+const PAYABLE = ['a pagar', 'valor a pagar', 'total a pagar', 'valor liquido', 'total liquido', 'total geral'];
 const NAMED_TOTAL = ['total da nota', 'total da nota fiscal', 'total da nf-e', 'total da nf', 'valor da nota'];
 const SALE_TOTAL = ['total da venda', 'total da compra', 'total do pedido', 'total da conta', 'total do cupom'];
 const PAID = ['valor pago', 'total pago', 'valor recebido', 'valor do pagamento', 'valor cobrado', 'total cobrado'];
@@ -54,6 +54,7 @@ export const SIDE_AMOUNT_PATTERN = /saldo|tarifa|taxa|limite|trib|impost|troco|j
 export const SUBTOTAL_LABELS = [
   'subtotal',
   'total bruto',
+  'valor total itens',
   'total dos produtos',
   'total em produto',
   'valor dos produtos',
@@ -63,6 +64,6 @@ export const SURCHARGE_LABELS = ['acrescimo', 'taxa de servico', 'taxa de entreg
 export const CHANGE_LABELS = ['troco'];
 export const CASH_LABELS = ['dinheiro'];
 export const PAYMENT_PATTERN =
-  /d[il1]n[hnm]e[il1]r|cart[a-z]o|cred[il1]t|deb[il1]t|\b(tef|pix|visa|master|elo|vale|cheque|convenio|outros)\b|prazo|instantaneo|carteira/;
+  /d[il1]n[hnm]e[il1]r|cart[a-z]o|red[il1]t|deb[il1]t|\b[it]ef|\b(pix|visa|master|elo|vale|cheque|convenio|outros)\b|prazo|instantaneo|carteira/;
 /** The sum of the payments, on receipts that print it instead of or beside each payment. */
 export const PAYMENT_SUM_LABELS = ['valor pago', 'total pago', 'valor recebido', 'total recebido', 'soma'];

@@ -39,20 +39,20 @@ export const EXPENSE_CATEGORY_WORDS: CategoryWords[] = [
     items: createWordPattern(
       'pneu recapagem borracharia alinhamento balanceamento lubrific filtro_de_(?:oleo|ar|comb) filtro_(?:diesel|comb)',
       'troca_de_oleo oleo_(?:de_)?motor 15w graxa freio embreagem amortecedor rolamento correia radiador retentor',
-      'abracadeira mecanic lavagem guincho cuica farol tacografo suspensao virabrequim bico_injetor camara_de_ar',
+      'abracadeira servicos?_mecanic lavagem guincho cuica farol tacografo virabrequim bico_injetor camara_de_ar',
     ),
   },
   {
     categoryId: 'food',
     merchant: createWordPattern(
       'restaurant churrasc lanch padaria panific pizza [a-z]*mercad(?:o(?!_pago|_livre)|inho) mercearia cafe bar\\b grill',
-      'aliment atacad hortifrut acougue conveniencia pastel burger cantina emporio sorvet bebidas carrefour assai',
+      'aliment atacad hortifrut acougue conveniencia pastel burger cantina emporio sorvet petisc bebidas carrefour assai',
     ),
     items: createWordPattern(
       'refeic almoco janta marmit prato buffet self_service rodizio lanche salgad pastel coxinha pizza sanduic x-',
       'pao\\b paes cafe leite agua\\b refri coca guarana suco cerveja chopp arroz feij acucar carne frango file\\b',
       'queijo presunto linguica batata banana tomate cebola ovos?\\b bisc bolacha bolo choc tapioca macarr iogurte',
-      'manteiga margarina farinha molho porcao picanha sorvete acai couvert sobremesa',
+      'manteiga margarina farinha molho porcao picanha sorvete acai couvert sobremesa [a-z]*burg',
     ),
   },
 ];

@@ -1,21 +1,29 @@
 import { maxBy } from 'es-toolkit';
 import { foldText } from '../../../text/fold-text.ts';
-import { joinRows, type Row } from '../layout/rows.ts';
+import { containsPhrase, joinRows, type Row } from '../layout/rows.ts';
 import { ARLA_PATTERN, EXPENSE_CATEGORY_WORDS, FREIGHT_PATTERN, FUEL_STATION_PATTERN } from './category-vocabulary.ts';
 import type { DocumentType } from './document-type.ts';
 import { isFuelItem } from './fuel-details.ts';
 
 /** The merchant's trade counts as much as this many distinct item words. */
 const MERCHANT_WEIGHT = 2.5;
+const ITEM_HEADINGS = ['descricao do produto', 'descricao do servico', 'discriminacao dos servicos'];
 const ADDRESS_PATTERN = /^(rua|av|avenida|rod|rodovia|estrada|bairro|end)\b/;
+
+/** An invoice names its customer and carrier above the items, and any name may hold an item's word. */
+function getItemRows(rows: Row[], foldedMerchant: string): Row[] {
+  const headingIndex = rows.findIndex((row) => containsPhrase(row, ITEM_HEADINGS));
+  return rows
+    .slice(Math.max(headingIndex, 0))
+    .filter(
+      ({ foldedText }) => !ADDRESS_PATTERN.test(foldedText) && !(foldedMerchant && foldedText.includes(foldedMerchant)),
+    );
+}
 
 export function chooseExpenseCategory(rows: Row[], type: DocumentType, merchant: string): string {
   if (type === 'toll') return 'toll';
   const foldedMerchant = foldText(merchant);
-  // A name such as "Oficina Diesel Sul" is no item.
-  const itemRows = rows.filter(
-    ({ foldedText }) => !ADDRESS_PATTERN.test(foldedText) && !(merchant && foldedText.includes(foldedMerchant)),
-  );
+  const itemRows = getItemRows(rows, foldedMerchant);
   if (itemRows.some(isFuelItem)) return 'fuel';
   const itemText = joinRows(itemRows);
   const scores = EXPENSE_CATEGORY_WORDS.map((words) => ({

@@ -1,7 +1,7 @@
 import type { ExtractedEntry } from '../../extracted-entry.ts';
 import { joinRows, type Row } from '../layout/rows.ts';
 import type { DocumentType } from './document-type.ts';
-import { extractMerchant } from './issuer.ts';
+import { extractIssuerName } from './issuer-name.ts';
 import { cleanName, isName, mentionsAccount } from './party-names.ts';
 import { findTransferParties } from './transfer-parties.ts';
 
@@ -43,7 +43,7 @@ function getReciboDirection(rows: Row[], accountName: string): Direction {
 export function extractDirection(rows: Row[], type: DocumentType, accountName: string): Direction {
   if (type === 'transfer') return getTransferDirection(rows, accountName);
   if (type === 'recibo') return getReciboDirection(rows, accountName);
-  const partyName = extractMerchant(rows, type);
+  const partyName = extractIssuerName(rows, type);
   // A shop may share a surname with the account, so only documents that a carrier issues can be its own.
   const isOwnInvoice =
     (type === 'nfse' || type === 'boleto') && accountName.includes(' ') && mentionsAccount(partyName, accountName);

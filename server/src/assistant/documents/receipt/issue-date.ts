@@ -33,6 +33,12 @@ function scorePrint({ time, index }: PrintedDate, row: Row): number {
   return 1 + (time ? SCORES.withTime : 0);
 }
 
+/** OCR reads 0 as 8, which moves a date years ahead; the access key's check digit protects its year. */
+function repairYear(date: string, keyYearMonth: string | undefined, today: string): string {
+  const isRepairable = date > today && keyYearMonth?.slice(5) === date.slice(5, 7);
+  return isRepairable ? keyYearMonth + date.slice(7) : date;
+}
+
 function findSeparateTime(rows: Row[], dateRow: Row): string | null {
   const index = rows.indexOf(dateRow);
   return (
@@ -56,7 +62,14 @@ export function extractIssueDate(
 
   const keyYearMonth = findAccessKey(rows)?.replace(/^\d\d(\d\d)(\d\d).*/, '20$1-$2');
   const prints = rows
-    .flatMap((row) => findDates(row.foldedText).map((print) => ({ ...print, row, score: scorePrint(print, row) })))
+    .flatMap((row) =>
+      findDates(row.foldedText).map((print) => ({
+        ...print,
+        date: repairYear(print.date, keyYearMonth, today),
+        row,
+        score: scorePrint(print, row),
+      })),
+    )
     .filter(({ date }) => isPlausible(date));
   const candidates = Object.entries(groupBy(prints, ({ date }) => date)).map(([date, datePrints]) => ({
     date,

@@ -7,9 +7,10 @@ import type { Row } from '../layout/rows.ts';
 const BOILERPLATE_PATTERN = new RegExp(
   [
     'danf|dacte|docu[mn]ento|auxiliar|nota ?fiscal|cupom|eletronic|nf[cs]?-e|comprovante|recibo|consumidor|extrato',
-    'cnpj|cpf|inscri|chave|codigo|descri|emissao|emitente|endereco|municipio|serie|modal|agencia|vencimento|institui',
+    'cnpj|cpf|inscri|chave|codigo|descri|emissao|emitente|endereco|municipio|\\bserie|\\bmodal|agencia|vencimento|institui',
     'via ?(do )?(cliente|estab)|credito|debito|total|valor|numero|telefone|e-mail|www|prefeitura|bem.?vindo|assinatura',
-    String.raw`^(rua|av|avenida|rod|rodovia|estrada|r|data|nome|dados|conta|tipo|cielo|rede|stone|getnet)\b`,
+    String.raw`^(rua|av|avenida|rod|rodovia|estrada|r|data|nome|dados|conta|tipo|end|bairro|fone|cep)\b`,
+    '^(cielo|rede|stone|getnet|pagbank|visa|elo|[mh]aster ?ca.d)$|://|benefici|cedente|pagador|sacado|simples nacional',
   ].join('|'),
 );
 const PARTICLES = new Set(['de', 'da', 'do', 'das', 'dos', 'e']);
@@ -36,7 +37,8 @@ export function cleanName(text: string): string {
 
 export function isName(text: string): boolean {
   const letterCount = text.match(/\p{Letter}/gu)?.length ?? 0;
-  return letterCount >= 5 && letterCount > text.length * 0.6 && !BOILERPLATE_PATTERN.test(foldText(text));
+  const hasWord = /\p{Letter}{4}/u.test(text);
+  return hasWord && letterCount > text.length * 0.6 && !BOILERPLATE_PATTERN.test(foldText(text));
 }
 
 export function findLabelledName(rows: Row[], phrases: string[]): string {

@@ -12,12 +12,14 @@ export interface PrintedAmount {
 const NUMBER = String.raw`(?:\d{1,3}(?:[.,] ?\d{3})+|\d+) ?[.,] ?\d\d(?![\d/]|[.,-]\d| ?%)`;
 const AMOUNT_PATTERN = new RegExp(String.raw`(?<!\d|\d[.,/])${NUMBER}`, 'g');
 /** "R$" with its usual misreadings. */
-const CURRENCY = String.raw`(?:[rfbp] ?[$s]|r[\da-z]?(?![\d.,])|[$s]|brl)`;
+const CURRENCY = String.raw`(?:[a-z] ?[$s]|r[\da-z]?(?![\d.,])|[$s]|brl)`;
 const FILLER = String.raw`[^a-z\d]*(?:${CURRENCY}[^a-z\d]*){0,2}`;
 const FILLER_PATTERN = new RegExp(`^${FILLER}$`);
 const LEADING_AMOUNT_PATTERN = new RegExp(`^${FILLER}(${NUMBER})`);
 /** Reach of a label for an amount that a fold in the paper moved off its row, in text heights. */
 const MAX_DISPLACEMENT = 1.1;
+/** An amount that nothing else on the document confirms needs this OCR probability for each digit. */
+const MIN_UNCONFIRMED_CONFIDENCE = 0.7;
 
 function parseCents(numberText: string): number {
   return Number(numberText.replace(/\D/g, ''));
@@ -75,4 +77,16 @@ export function findLabelledAmounts(rows: Row[], phrases: string[]): PrintedAmou
     ({ cents, cell }, index) =>
       cents > 0 && amounts.findIndex((other) => other.cell === cell && other.cents === cents) === index,
   );
+}
+
+export function countPrints(rows: Row[], cents: number): number {
+  return findAmounts(rows.flatMap((row) => row.cells)).filter((amount) => amount.cents === cents).length;
+}
+
+/** Returns the amount that the candidates agree on, when it is read with confidence or printed more than once. */
+export function chooseUnanimousAmount(rows: Row[], candidates: PrintedAmount[]): number | null {
+  const [first] = candidates;
+  if (!first || candidates.some(({ cents }) => cents !== first.cents)) return null;
+  const isReliable = first.cell.digitConfidence >= MIN_UNCONFIRMED_CONFIDENCE || countPrints(rows, first.cents) > 1;
+  return isReliable ? first.cents : null;
 }

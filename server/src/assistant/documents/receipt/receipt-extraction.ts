@@ -8,7 +8,7 @@ import { classifyDocument, type DocumentType } from './document-type.ts';
 import { extractDirection, extractPaymentType } from './entry-direction.ts';
 import { extractLiters, extractOdometerKm } from './fuel-details.ts';
 import { extractIssueDate } from './issue-date.ts';
-import { extractCity } from './issuer.ts';
+import { extractCity } from './issuer-city.ts';
 import { formatName } from './party-names.ts';
 import { findAmounts } from './printed-amounts.ts';
 import { createReceiptKey, findCnpj } from './receipt-key.ts';
