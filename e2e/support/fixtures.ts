@@ -1,0 +1,58 @@
+import { type BrowserContext, test as base, expect, type Page } from '@playwright/test';
+import { callApi, type TestUser } from './test-users';
+
+/** Chromium's own report of a request that a flow refuses or cuts off on purpose. */
+const EXPECTED_CONSOLE_MESSAGE = /^Failed to load resource/;
+
+async function watchContext(context: BrowserContext, consoleProblems: string[]) {
+  // Hot reload would restart the app in mid-flow.
+  await context.routeWebSocket(/\/(hot|message)/, () => {});
+  context.on('weberror', (error) => consoleProblems.push(String(error.error().stack)));
+  context.on('console', (message) => {
+    const isProblem = ['error', 'warning'].includes(message.type()) && !EXPECTED_CONSOLE_MESSAGE.test(message.text());
+    if (isProblem) consoleProblems.push(message.text());
+  });
+}
+
+interface Fixtures {
+  consoleProblems: string[];
+  /** Opens another phone, with its own storage. */
+  createDevice: () => Promise<Page>;
+}
+
+/** Fails any flow in which the app logs an error or a warning. */
+export const test = base.extend<Fixtures>({
+  consoleProblems: [
+    async ({ context }, provide) => {
+      const consoleProblems: string[] = [];
+      await watchContext(context, consoleProblems);
+      await provide(consoleProblems);
+      expect(consoleProblems).toEqual([]);
+    },
+    { auto: true },
+  ],
+  createDevice: async ({ browser, consoleProblems }, provide) => {
+    const contexts: BrowserContext[] = [];
+    await provide(async () => {
+      const context = await browser.newContext();
+      contexts.push(context);
+      await watchContext(context, consoleProblems);
+      return context.newPage();
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+  },
+});
+
+/** Opens the app at `path` on a phone where `user` has signed in. */
+export async function openApp(page: Page, user: TestUser, path = '/') {
+  const session = JSON.stringify({ account: await callApi(user, 'GET', '/account'), hasInvite: false });
+  await page.addInitScript(
+    ({ token, session }) => {
+      if (localStorage.length > 0) return;
+      localStorage.setItem('sessionToken', token);
+      localStorage.setItem('device\\session', session);
+    },
+    { token: user.token, session },
+  );
+  await page.goto(path);
+}

@@ -1,0 +1,76 @@
+import { router } from 'expo-router';
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useEntryAttachments, useRecord } from '@/data/hooks/use-records';
+import { formatTime } from '@/domain/date-format';
+import { getSignedAmountCents } from '@/domain/money';
+import type { Entry } from '@/domain/records';
+import { getDayKey } from '@/domain/time-zone';
+import { getCategoryAppearance } from './category-appearance';
+import { MoneyText } from './money-text';
+import { formatRouteName } from './route-title';
+import { SyncMark } from './sync-mark';
+import { Icon } from './ui/icon';
+import { IconTile } from './ui/icon-tile';
+import { PressableScale } from './ui/pressable-scale';
+import { Text } from './ui/text';
+import { useCategoryName } from './use-category-name';
+import { useDates } from './use-dates';
+
+function ReceiptMark({ entryId }: { entryId: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const receiptCount = useEntryAttachments(entryId).length;
+  if (receiptCount === 0) return null;
+  return (
+    <View aria-label={t('common.receiptCount', { count: receiptCount })} className="flex-row items-center gap-0.5">
+      <Icon icon={Paperclip} color="muted" size={14} />
+      <Text variant="secondary" tone="muted">
+        {receiptCount}
+      </Text>
+    </View>
+  );
+}
+
+/** `isUnderDayHeader` shows the time in place of the day. */
+export function EntryRow({
+  entry,
+  isUnderDayHeader = false,
+}: {
+  entry: Entry;
+  isUnderDayHeader?: boolean;
+}): ReactElement {
+  const getCategoryName = useCategoryName();
+  const { timeZone, todayKey, formatRelativeDay } = useDates();
+  const trip = useRecord('trip', entry.tripId);
+  const dayKey = getDayKey(entry.occurredAt, timeZone);
+  const dateText =
+    isUnderDayHeader || dayKey === todayKey ? formatTime(entry.occurredAt, timeZone) : formatRelativeDay(dayKey);
+  const description = entry.note || entry.placeName || (trip && formatRouteName(trip));
+
+  return (
+    <PressableScale
+      testID="entry-row"
+      className="flex-row items-center gap-3 py-3"
+      onPress={() => router.push(`/entries/${entry.id}/edit`)}
+    >
+      <IconTile {...getCategoryAppearance(entry.categoryId)} />
+      <View className="flex-1">
+        <View className="flex-row items-center gap-2">
+          <Text variant="label" numberOfLines={1} className="flex-1">
+            {getCategoryName(entry.categoryId)}
+          </Text>
+          <MoneyText cents={getSignedAmountCents(entry)} meaning="flow" />
+        </View>
+        <View className="flex-row items-center gap-2">
+          <Text variant="secondary" tone="muted" numberOfLines={1} className="flex-1">
+            {description ? `${dateText} · ${description}` : dateText}
+          </Text>
+          <ReceiptMark entryId={entry.id} />
+          <SyncMark record={entry} />
+        </View>
+      </View>
+    </PressableScale>
+  );
+}

@@ -1,0 +1,53 @@
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRecords } from '@/data/hooks/use-records';
+import { useUserSession } from '@/data/hooks/use-session';
+import { formatDay } from '@/domain/date-format';
+import type { Trip } from '@/domain/records';
+import { compareStrings } from '@/domain/text-folding';
+import { getDayKey } from '@/domain/time-zone';
+import { useLanguage } from '@/i18n/use-language';
+import { formatRouteName } from './route-title';
+import { type Option, OptionSheet } from './ui/option-sheet';
+import { useDates } from './use-dates';
+
+interface TripSheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+  value: string | null;
+  onSelect: (tripId: string | null) => void;
+  /** The label of the null option; "No trip" by default. */
+  emptyLabel?: string;
+}
+
+export function getTripTimestamp(trip: Trip): string {
+  return trip.startedAt ?? trip.plannedStartAt ?? trip.updatedAt;
+}
+
+/** Active trips first, then the newest. */
+export function compareTrips(first: Trip, second: Trip): number {
+  return (
+    Number(second.status === 'active') - Number(first.status === 'active') ||
+    compareStrings(getTripTimestamp(second), getTripTimestamp(first))
+  );
+}
+
+export function TripSheet({ emptyLabel, ...props }: TripSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { timeZone, todayKey } = useDates();
+  const { records } = useUserSession();
+  const trips = useRecords('trip');
+
+  const tripOptions = useMemo(() => {
+    function createOption(trip: Trip): Option<string> {
+      const day = formatDay(getDayKey(getTripTimestamp(trip), timeZone), language, todayKey);
+      const details = [t(`common.tripStatus.${trip.status}`), day, records.getRecord('truck', trip.truckId)?.plate];
+      return { value: trip.id, label: formatRouteName(trip), description: details.filter(Boolean).join(' · ') };
+    }
+    return props.isOpen ? [...trips].sort(compareTrips).map(createOption) : [];
+  }, [props.isOpen, trips, records, t, language, timeZone, todayKey]);
+
+  const options = [{ value: null, label: emptyLabel ?? t('common.tripPicker.none') }, ...tripOptions];
+  return <OptionSheet title={t('common.tripPicker.title')} options={options} {...props} />;
+}

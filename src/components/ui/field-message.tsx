@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { Text } from './text';
+
+export interface FieldMessages {
+  error?: string;
+  /** Draws attention without blocking the form. */
+  warning?: string;
+  hint?: string;
+}
+
+/** Shows the most urgent of a field's messages. */
+export function FieldMessage({
+  error,
+  warning,
+  hint,
+  className,
+}: FieldMessages & { className?: string }): ReactElement | null {
+  const message = error ?? warning ?? hint;
+  if (!message) return null;
+  const noticeTone = warning ? 'warning' : 'muted';
+  return (
+    <Text
+      variant="secondary"
+      tone={error ? 'negative' : noticeTone}
+      role={error ? 'alert' : undefined}
+      aria-live="polite"
+      className={className}
+    >
+      {message}
+    </Text>
+  );
+}

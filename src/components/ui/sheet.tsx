@@ -1,0 +1,125 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { createContext, type ReactElement, type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CARD_GAP, GUTTER } from '@/theme/layout';
+import { ENTER_TIMING } from '@/theme/motion';
+import { useThemeColor } from '@/theme/use-theme-colors';
+import { hideSnackbar } from './snackbar';
+import { Text } from './text';
+import { useTopInset } from './use-screen-insets';
+
+const TALL_SNAP_POINTS = ['90%'];
+const SHEET_RADIUS = 28;
+
+/** Controls take the inset surface inside a sheet, whose own colour is the card's. */
+export const IsInSheetContext = createContext(false);
+
+export interface SheetProps {
+  isOpen: boolean;
+  /** The user dismissed the sheet: the owner sets `isOpen` to false. */
+  onClose: () => void;
+  title: string;
+  /** Keeps one height, for content that changes as the user types. */
+  isTall?: boolean;
+  /** Mounted only while the sheet shows, outside the screen's navigation context. */
+  children: ReactNode;
+}
+
+export function Sheet(props: SheetProps): ReactElement | null {
+  const [isMounted, setIsMounted] = useState(false);
+  if (props.isOpen && !isMounted) setIsMounted(true);
+  return isMounted ? <PresentedSheet {...props} onHidden={() => setIsMounted(false)} /> : null;
+}
+
+function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessibilityLabel={t('common.close')}
+      accessibilityHint=""
+    />
+  );
+}
+
+function useAndroidBackButton(onPress: () => void): void {
+  const handlePress = useEffectEvent(() => {
+    onPress();
+    return true;
+  });
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handlePress());
+    return () => subscription.remove();
+  }, []);
+}
+
+function PresentedSheet({
+  isOpen,
+  onClose,
+  onHidden,
+  title,
+  isTall = false,
+  children,
+}: SheetProps & { onHidden: () => void }): ReactElement {
+  const modalRef = useRef<BottomSheetModal>(null);
+  // The sheet sizes itself to its content, so this padding also lifts a field above the keyboard.
+  const keyboardHeight = useKeyboardState(({ height }) => height);
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, keyboardHeight) + GUTTER;
+  useAndroidBackButton(onClose);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    if (!isOpen) return modalRef.current?.dismiss();
+    hideSnackbar();
+    modalRef.current?.present();
+  }, [isOpen]);
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      stackBehavior="push"
+      enableDynamicSizing={!isTall}
+      snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
+      topInset={useTopInset()}
+      animationConfigs={ENTER_TIMING}
+      backdropComponent={Backdrop}
+      backgroundStyle={{
+        backgroundColor: useThemeColor('card'),
+        borderRadius: 0,
+        borderTopLeftRadius: SHEET_RADIUS,
+        borderTopRightRadius: SHEET_RADIUS,
+      }}
+      handleIndicatorStyle={{ backgroundColor: useThemeColor('border'), width: 40 }}
+      onDismiss={() => {
+        if (isOpen) onClose();
+        onHidden();
+      }}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          style={{ gap: CARD_GAP, paddingHorizontal: GUTTER, paddingBottom }}
+        >
+          <Text role="heading" variant="subtitle" className="pt-1">
+            {title}
+          </Text>
+          <IsInSheetContext value>{children}</IsInSheetContext>
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}

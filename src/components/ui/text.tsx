@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { tv, type VariantProps } from 'tailwind-variants';
+import { MAX_FONT_SCALE } from '@/theme/layout';
+
+const textStyles = tv({
+  base: 'font-sans',
+  variants: {
+    variant: {
+      hero: 'text-4xl font-bold tracking-tight',
+      display: 'text-3xl font-bold tracking-tight',
+      title: 'text-2xl font-bold tracking-tight',
+      subtitle: 'text-xl font-semibold',
+      heading: 'text-lg font-semibold',
+      label: 'text-base font-semibold',
+      body: 'text-base font-normal',
+      secondary: 'text-sm font-normal',
+      caption: 'text-xs font-normal',
+    },
+    tone: {
+      foreground: 'text-foreground',
+      muted: 'text-muted',
+      accent: 'text-accent',
+      onAccent: 'text-on-accent',
+      positive: 'text-positive',
+      negative: 'text-negative',
+      warning: 'text-warning',
+      background: 'text-background',
+    },
+  },
+  defaultVariants: { variant: 'body', tone: 'foreground' },
+});
+
+export type TextProps = NativeTextProps & VariantProps<typeof textStyles>;
+export type Tone = NonNullable<TextProps['tone']>;
+
+export function Text({ variant, tone, className, ...props }: TextProps): ReactElement {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      className={textStyles({ variant, tone, className })}
+      {...props}
+    />
+  );
+}

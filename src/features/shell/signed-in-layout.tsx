@@ -1,0 +1,31 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useAccount } from '@/data/hooks/use-session';
+
+/** Routes that a driver cannot open, by a deep link either. */
+const OWNER_ROUTES: string[] = [];
+
+/**
+ * Forms rise from the bottom like a modal, but stay cards of this stack: iOS draws a native modal above the root view,
+ * where it would cover sheets and the snackbar.
+ */
+const FORM_ROUTE_PATTERN = /(\/new|\/edit|^camera)$/;
+
+export function SignedInLayout(): ReactElement {
+  const isOwner = useAccount().user.role === 'owner';
+  return (
+    <Stack
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        animation: FORM_ROUTE_PATTERN.test(route.name) ? 'slide_from_bottom' : 'default',
+      })}
+    >
+      <Stack.Screen name="(tabs)" />
+      <Stack.Protected guard={isOwner}>
+        {OWNER_ROUTES.map((name) => (
+          <Stack.Screen key={name} name={name} />
+        ))}
+      </Stack.Protected>
+    </Stack>
+  );
+}

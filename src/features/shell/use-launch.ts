@@ -1,0 +1,23 @@
+import { hideAsync } from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+import { useSessionController } from '@/data/hooks/use-session';
+import { useServices } from '@/services/services';
+
+/** True once the session and the fonts are loaded, which needs no network. A failure reaches the error boundary. */
+export function useLaunch(): boolean {
+  const services = useServices();
+  const sessionController = useSessionController();
+  const [outcome, setOutcome] = useState<{ error?: unknown } | null>(null);
+
+  useEffect(() => {
+    Promise.all([sessionController.restore(), services.loadFonts()])
+      .then(
+        () => setOutcome({}),
+        (error: unknown) => setOutcome({ error }),
+      )
+      .finally(hideAsync);
+  }, [services, sessionController]);
+
+  if (outcome?.error) throw outcome.error;
+  return outcome !== null;
+}
