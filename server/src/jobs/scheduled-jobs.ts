@@ -1,3 +1,4 @@
+import { deleteExpiredReplies } from '../assistant/delete-expired-replies.ts';
 import { deleteExpiredCredentials } from '../auth/expired-credentials.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { sweepMedia } from '../media/delete-unused-media.ts';
@@ -18,4 +19,5 @@ export const SCHEDULED_JOBS: ScheduledJob[] = [
     cron: '30 6 * * *',
     run: ({ database }) => deleteExpiredTrackBatches(database),
   },
+  { name: 'delete-expired-replies', cron: '37 6 * * *', run: ({ database }) => deleteExpiredReplies(database) },
 ];

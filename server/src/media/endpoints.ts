@@ -29,7 +29,7 @@ export const mediaEndpoints = {
   deleteMedia: {
     method: 'delete',
     path: '/media/{key}',
-    summary: 'Releases a file: it is deleted now, or with the last attachment that refers to it',
+    summary: "Releases the caller's upload; attachments and a multi-draft receipt's unconfirmed drafts keep it",
     access: 'user',
     params: keyParamsSchema,
     status: 204,

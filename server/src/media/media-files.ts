@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Actor } from '../auth/actor.ts';
 import { ApiError } from '../http/api-error.ts';
 import { deleteUnusedMedia, type MediaDependencies } from './delete-unused-media.ts';
-import { getAccessibleFile } from './media-access.ts';
+import { getAccessibleFile, matchAccessibleFile } from './media-access.ts';
 import { releaseHold } from './media-holds.ts';
 import { detectMediaMime, type MediaMime } from './media-type.ts';
 import { mediaFiles } from './tables.ts';
@@ -30,6 +30,11 @@ export async function storeFile(dependencies: MediaDependencies, actor: Actor, c
     // A write that timed out may have stored the object, so the row stays for the sweep.
     await releaseHold(database, actor, storageKey);
     throwStoreUnavailable(error);
+  }
+  if ((await database.$count(mediaFiles, matchAccessibleFile(database, actor, storageKey))) === 0) {
+    // The account's deletion ran during the write, and may have missed the object.
+    await mediaStore.deleteObject(storageKey);
+    throw new ApiError('account_deleted', 'The account was deleted');
   }
   return storageKey;
 }

@@ -1,5 +1,7 @@
+import { addDays } from 'date-fns';
 import { range } from 'es-toolkit';
 import { afterEach, describe, expect, it, vi } from 'vitest';
+import { deleteExpiredReplies } from '../../src/assistant/delete-expired-replies.ts';
 import { revokePaidTier } from '../../src/entitlements/entitlements.ts';
 import { LIMITS } from '../../src/limits.ts';
 import { sendMessage } from '../support/assistant-client.ts';
@@ -28,6 +30,19 @@ describe('message idempotency', () => {
     const second = await sendMessage(owner, { id: 'm1', text: 'almoço 35' });
 
     expect(second.body).toEqual(first.body);
+  });
+
+  it.each([
+    ['keeps an answer for 29 days', 29, 62_000],
+    ['forgets an answer after 31 days', 31, 3_500],
+  ])('%s', async (_behaviour, dayCount, expectedAmountCents) => {
+    const owner = await createTestOwner(server);
+    await sendMessage(owner, { id: 'm1' });
+
+    await deleteExpiredReplies(server.database, addDays(new Date(), dayCount));
+
+    const { body } = await sendMessage(owner, { id: 'm1', text: 'almoço 35' });
+    expect(body.drafts).toMatchObject([{ amountCents: expectedAmountCents }]);
   });
 
   it('keeps the same id apart for two users', async () => {

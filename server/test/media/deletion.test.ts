@@ -1,13 +1,13 @@
 import { subDays } from 'date-fns';
 import { eq } from 'drizzle-orm';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { sweepMedia } from '../../src/media/delete-unused-media.ts';
 import { mediaFiles } from '../../src/media/tables.ts';
 import { buildExtractedEntry, createMockDocumentReader, requestDrafts } from '../support/assistant-client.ts';
 import { createMemoryMediaStore } from '../support/memory-media-store.ts';
 import { buildDeletion } from '../support/sync-changes.ts';
 import { pushApplied } from '../support/sync-client.ts';
-import { attachTestFile, uploadTestFile } from '../support/test-media.ts';
+import { attachTestFile, FILE_HEADERS, uploadTestFile } from '../support/test-media.ts';
 import { useTestServer } from '../support/test-server.ts';
 import { createTestDriver, createTestOwner } from '../support/test-users.ts';
 
@@ -104,6 +104,17 @@ describe('account deletion', () => {
     await driver.api.delete('/account').expect(204);
 
     expect(storageKeys.map(isStored)).toEqual([false, true]);
+  });
+
+  it('deletes a file whose upload was in progress', async () => {
+    const putObject = vi.spyOn(mediaStore, 'putObject').mockImplementationOnce(async (storageKey, content) => {
+      await owner.api.delete('/account').expect(204);
+      mediaStore.objects.set(storageKey, content);
+    });
+
+    await owner.api.post('/media').attach('file', FILE_HEADERS.jpeg, 'photo.jpg').expect(401);
+
+    expect(isStored(putObject.mock.lastCall[0])).toBe(false);
   });
 
   it('leaves the files to the sweep when the store is down', async () => {
