@@ -2,7 +2,7 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['{src,dev,test}/**/*.test.ts'],
+    include: ['{src,dev,scripts,test}/**/*.test.ts'],
     globalSetup: './test/support/global-setup.ts',
     env: { TZ: 'UTC' },
     testTimeout: 60_000,
