@@ -1,4 +1,4 @@
-import { maxBy } from 'es-toolkit';
+import { maxBy, sumBy } from 'es-toolkit';
 import { filterTerms, type Numeral, type Term } from '../terms/term.ts';
 
 /** Rounds half up. `toPrecision` first removes the binary error that would turn 100.5 into 100.4999. */
@@ -14,6 +14,11 @@ function multiplyUnitPrice(terms: Term[]): number | undefined {
     filterTerms(terms, 'liters')[0] ?? quantities.findLast(({ start }) => start < price.start) ?? quantities[0];
   if (quantity) return quantity.value * price.value;
   return price.type === 'unitPrice' ? price.value : undefined;
+}
+
+function sumPartialAmounts(terms: Term[]): number | undefined {
+  const parts = filterTerms(terms, 'partialAmount');
+  return parts.length > 0 ? sumBy(parts, ({ value }) => value) : undefined;
 }
 
 function subtractChange(terms: Term[]): number | undefined {
@@ -44,6 +49,7 @@ export function calculateAmountCents(terms: Term[]): number | null {
   const stated = maxBy(withCurrency.length > 0 ? withCurrency : amounts, ({ value }) => value);
   const value =
     (stated && restoreThousands(stated, terms)) ??
+    sumPartialAmounts(terms) ??
     multiplyUnitPrice(terms) ??
     subtractChange(terms) ??
     readFallbackAmount(terms);

@@ -30,16 +30,17 @@ export function selectSubject(terms: Term[], kind?: Classification['kind']): Ter
   return maxBy(subjects, (subject) => subject.priority + (valueClause.has(subject) ? 0.5 : 0));
 }
 
+/** "Frete pago" and "freight paid" describe the freight; they do not say that the sender paid. */
+function isParticiple(verb: Term, subject: TermOfType<'subject'> | undefined): boolean {
+  return subject?.kind === 'revenue' && subject.start < verb.start && /^(pag[oa]|paid)$/i.test(verb.source);
+}
+
 function selectKind(terms: Term[]): Classification['kind'] {
   const subject = selectSubject(terms);
   if (subject?.categoryId === 'other-revenue') return 'revenue';
   const valueStart = terms.find(isValue)?.start ?? 0;
   const verb = minBy(filterTerms(terms, 'paid', 'received'), (term) => Math.abs(term.start - valueStart));
-  // "Frete pago" describes the freight; it does not say that the sender paid.
-  const isParticiple =
-    /^pag[oa]$/i.test(verb?.source ?? '') ||
-    (subject?.kind === 'revenue' && /^paid$/i.test(verb?.source ?? '') && subject.start < (verb?.start ?? 0));
-  if (verb && !isParticiple) return verb.type === 'received' ? 'revenue' : 'expense';
+  if (verb && !isParticiple(verb, subject)) return verb.type === 'received' ? 'revenue' : 'expense';
   // "Caiu" and "entrou" also describe breakdowns: "entrou um prego no pneu".
   const isExpenseSubject = subject?.kind === 'expense' && subject.priority > SUBJECT_PRIORITY.hint;
   if (hasTerm(terms, 'credited') && (!isExpenseSubject || selectSubject(terms, 'revenue'))) return 'revenue';

@@ -51,6 +51,7 @@ function isContinuation(group: Term[], segment: Term[]): boolean {
   if (group.length > MAX_GROUP_TERM_COUNT || differInCategory(group, segment)) return false;
   const valueType = segment.find(isValue)?.type;
   if (valueType === 'fallbackAmount') return !hasTerm(segment, 'addition');
+  if (valueType === 'partialAmount') return !isPriced(group) || !hasOwnSubject(segment);
   if (valueType === 'liters' || valueType === 'literPrice') {
     return !hasTerm(group, valueType) && !(isPriced(group) && differInDateOrCity(group, segment));
   }

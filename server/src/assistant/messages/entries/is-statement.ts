@@ -4,16 +4,24 @@ import { isBoundary, isCompletedAction, isValue, listContentWords } from './term
 /** A bare number after at most this many unknown words reads as an item and its price: "capa de banco 150". */
 const MAX_UNKNOWN_ITEM_WORD_COUNT = 3;
 
+/** "Não almocei, só um lanche de 18": the clause of the value names a purchase of its own. */
+function hasOwnPurchase(terms: Term[], verbIndex: number, valueIndex: number): boolean {
+  const clauseIndex = terms.findLastIndex((term, index) => index < valueIndex && isBoundary(term));
+  if (clauseIndex < verbIndex) return false;
+  return filterTerms(terms.slice(clauseIndex), 'subject').some(
+    ({ kind, priority }) => kind === 'expense' && priority > SUBJECT_PRIORITY.hint,
+  );
+}
+
 /** The last verb before the value decides; without one, the first verb after it in the same clause. */
 function isUnrealized(terms: Term[]): boolean {
   const isVerb = (term: Term): boolean =>
-    isCompletedAction(term) || term.type === 'unrealized' || term.type === 'result';
+    isCompletedAction(term) || ['unrealized', 'result', 'contrast'].includes(term.type);
   const valueIndex = terms.findLastIndex(isValue);
   if (valueIndex < 0) return hasTerm(terms, 'unrealized') && !terms.some(isCompletedAction);
-  const verb =
-    terms.slice(0, valueIndex).findLast(isVerb) ??
-    terms.slice(valueIndex).find((term) => isVerb(term) || isBoundary(term));
-  return verb?.type === 'unrealized';
+  const verbIndex = terms.slice(0, valueIndex).findLastIndex(isVerb);
+  if (verbIndex >= 0) return terms[verbIndex]?.type === 'unrealized' && !hasOwnPurchase(terms, verbIndex, valueIndex);
+  return terms.slice(valueIndex).find((term) => isVerb(term) || isBoundary(term))?.type === 'unrealized';
 }
 
 function isQuestion(terms: Term[]): boolean {

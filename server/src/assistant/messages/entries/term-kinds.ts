@@ -1,7 +1,15 @@
 import type { Term } from '../terms/term.ts';
 import { STOP_WORDS } from '../vocabulary/common-words.ts';
 
-const VALUE_TYPES: Term['type'][] = ['amount', 'fallbackAmount', 'unknownAmount', 'liters', 'literPrice', 'unitPrice'];
+const VALUE_TYPES: Term['type'][] = [
+  'amount',
+  'fallbackAmount',
+  'partialAmount',
+  'unknownAmount',
+  'liters',
+  'literPrice',
+  'unitPrice',
+];
 const COMPLETED_HINT = /^<\S+:(troquei|completei|enchi|dormi|filled|replaced|changed|lavei|washed)>$/;
 
 /** A value anchors a segment of the message. */

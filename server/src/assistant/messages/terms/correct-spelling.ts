@@ -5,50 +5,25 @@ import { CUE_RULES } from '../vocabulary/cues.ts';
 import { ROLE_RULES } from '../vocabulary/number-roles.ts';
 import { CURRENCY_WORDS, MULTIPLIER_WORDS, NUMBER_WORDS } from '../vocabulary/number-words.ts';
 import { splitPhrases } from '../vocabulary/phrase-list.ts';
+import { FREQUENT_WORDS, LOOKALIKE_WORDS, SOUND_REPLACEMENTS } from '../vocabulary/spelling.ts';
 import { CATEGORY_VOCABULARIES } from '../vocabulary/subjects.ts';
 import type { Term } from './term.ts';
 
 const MIN_CORRECTED_LENGTH = 4;
 const MIN_LENGTH_FOR_OMISSION = 6;
 const MIN_LENGTH_FOR_ANY_EDIT = 7;
+const MIN_RARE_TARGET_LENGTH = 9;
 const DIMINUTIVE_ENDING = /z?inh[oa]s?$/;
 const VERB_ENDING = /(ei|ou)$/;
-
-/** Spellings that sound alike in Brazilian Portuguese, each reduced to one form. */
-const SOUND_REPLACEMENTS: [RegExp, string][] = [
-  [/ch/g, 'x'],
-  [/h/g, ''],
-  [/g(?=[ei])/g, 'j'],
-  [/qu|k/g, 'c'],
-  [/[cz]/g, 's'],
-  [/l(?![aeiou])/g, 'u'],
-  [/ou/g, 'o'],
-  [/m(?![aeiou])/g, 'n'],
-  [/[ey]/g, 'i'],
-  [/u/g, 'o'],
-  [/ji(?=o)/g, 'j'],
-  [/(.)\1+/g, '$1'],
-];
-
-/** Real words that are one edit away from a vocabulary word, or sound like one. */
-const LOOKALIKE_WORDS = splitPhrases(`frente, estadio, estrada, entrada, marcado, parada, passada, pesada, corrida,
-  conserva, pecado, segura, segundo, segunda, completo, completa, carregar, carreguei, descarreguei, carreta, correio,
-  corria, mudando, vendo, vende, pouco, posso, posta, perto, porto, preco, preto, multi, moto, modelo, pronto, quanto,
-  quarta, quinta, sexta, chegada, lavoura, contato, contado, montante, entregar, entreguei, bateram, batida, revisar,
-  pagar, gastar, comprar, receber, recebo, recibo, recebe, abasteco, abastece, adiantado, adiantar, dormindo, jantando,
-  passage, passagens, station, started, starting, waiting, loading, packing, morning, heading, hearing, string, winner,
-  change, charge, charged, killed, billed, called, filling, launch, flight, fright, weight, eighth, shows, power, lower,
-  tired, fill, tell, till, mean, feel, full, told, good, hell, meia, seus, deus, sede, dose, dias, tras, rota, roda`);
 
 const SUBJECT_WORDS = CATEGORY_VOCABULARIES.flatMap(({ nouns, verbs = '', hints = '' }) =>
   [nouns, verbs, hints].flatMap(splitPhrases),
 );
-const FREQUENT_WORDS = splitPhrases(`paguei, gastei, comprei, recebi, pagaram, coloquei, ontem, anteontem, litros,
-  reais, centavos, hodometro, yesterday, received, spent, bought, thousand, hundred`);
-const LONG_NUMBER_WORDS = [...NUMBER_WORDS.keys()].filter((word) => word.length >= MIN_LENGTH_FOR_OMISSION - 1);
-const TARGET_WORDS = [...FREQUENT_WORDS, ...SUBJECT_WORDS, ...LONG_NUMBER_WORDS].filter(
+const TARGET_WORDS = [...FREQUENT_WORDS, ...SUBJECT_WORDS, ...NUMBER_WORDS.keys()].filter(
   (word) => !word.includes(' ') && word.length >= MIN_CORRECTED_LENGTH,
 );
+/** A short, rare word is less likely than the everyday words one slip away from it. */
+const SLIP_TARGET_WORDS = [...FREQUENT_WORDS, ...TARGET_WORDS.filter((word) => word.length >= MIN_RARE_TARGET_LENGTH)];
 
 const KNOWN_PHRASES = [
   [...STOP_WORDS, ...CURRENCY_WORDS, ...NUMBER_WORDS.keys(), ...MULTIPLIER_WORDS.keys()],
@@ -92,7 +67,7 @@ function correctWord(word: string): string {
   if (KNOWN_WORDS.has(word) || KNOWN_WORDS.has(word.replace(/s$/, ''))) return word;
   const target =
     TARGET_BY_SOUND_KEY.get(createSoundKey(word)) ??
-    TARGET_WORDS.find((candidate) => isMisspelling(word, candidate)) ??
+    SLIP_TARGET_WORDS.find((candidate) => isMisspelling(word, candidate)) ??
     findDiminutiveBase(word);
   // A past-tense verb is no misspelling of a noun: "aluguei" is not "aluguel".
   return target && (!VERB_ENDING.test(word) || /[iu]$/.test(target)) ? target : word;

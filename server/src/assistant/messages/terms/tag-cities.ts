@@ -89,7 +89,10 @@ function isRouteEnd(terms: Term[], index: number): boolean {
   if (LOCATION_PREFIX.test(prefix)) return false;
   const isLinkedTo = (direction: number): boolean =>
     isCityAt(direction) || (isConnectorAt(direction) && isCityAt(2 * direction));
-  const isOrigin = ORIGIN_PREFIX.test(prefix) && isConnectorAt(1) && /^[a-z]{3}/.test(getSymbol(terms, index + 2));
+  const isOrigin =
+    (ORIGIN_PREFIX.test(prefix) || getSymbol(terms, index + 1) === 'ate') &&
+    isConnectorAt(1) &&
+    /^[a-z]{3}/.test(getSymbol(terms, index + 2));
   return isOrigin || NON_LOCATION_PREFIX.test(prefix) || isLinkedTo(1) || isLinkedTo(-1);
 }
 

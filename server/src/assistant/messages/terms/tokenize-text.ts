@@ -19,6 +19,7 @@ const TOKEN_PATTERNS = [
   /\d{4}-\d{2}-\d{2}\b|\d{1,2}\/\d{1,2}(?:\/\d{2,4})?\b|\d{1,2}-\d{1,2}-\d{4}\b/, // date
   /\d{1,2}[:h]\d{2}(?!\d)/, // time
   /(?<=\$ ?)\d{1,3} \d{3}(?:,\d{2})?\b(?! ?l)|\d{1,3} 000(?:,\d{2})?\b/, // thousands after a space
+  /(?<!(?:dia|bomba|quarto|km|box|\d[.,]?) ?)[1-9] \d{3}(?:,\d{2}\b|(?= reais))/,
   /\d+(?:[.,]\d+)*/,
   /r?\$/,
   /[\p{Letter}\p{Mark}]+(?:['’]\p{Letter}+)?/u,

@@ -75,7 +75,7 @@ export const CUE_RULES: [cue: Cue, patterns: string[]][] = [
         ofereceu, oferecendo, pagando, pedindo, cobrando, querem, se eu, me lembra, lembrete, a receber, pra receber,
         me deve, preciso de, de graca, gratis, subiu, aumentou, baixou, custa, tomorrow, next week, next month, quote,
         offered, offering, offer, if i, remind me, owes me, costs, went up`),
-      '(?:ta|esta|tao|is|are)(?: (?:a|por|custando|saindo|uns|caro|barato|at|now|<date>))*(?= <(?:amount|literPrice|unitPrice)>)',
+      '(?:ta|esta|tao|vale|worth|is|are)(?: (?:a|por|custando|saindo|uns|caro|barato|at|now|<date>))*(?= <(?:amount|literPrice|unitPrice)>)',
     ],
   ],
   [

@@ -3,12 +3,14 @@ import { createAlternation, splitPhrases } from './phrase-list.ts';
 /**
  * - `amount`: money paid or received.
  * - `fallbackAmount`: money only when the entry states no other ("quarto 120", "era 650").
+ * - `partialAmount`: one payment method's share of an amount.
  * - `tendered`, `change`: cash handed over and handed back.
  * - `label`: a number that no field of an entry uses.
  */
 export type NumberRole =
   | 'amount'
   | 'fallbackAmount'
+  | 'partialAmount'
   | 'tendered'
   | 'change'
   | 'unitPrice'
@@ -37,6 +39,7 @@ const MEASURE_UNITS = `kg, quilos, kilos, g, gramas, ml, metros, m, cm, mm, minu
 export const UNIT_WORDS = new Set(['litros', 'km', ...splitPhrases(`${COUNTED_UNITS}, ${MEASURE_UNITS}`)]);
 
 const ARLA = String.raw`<fuel:(?:arla|adblue|def)\S*>`;
+const BY_METHOD = '(?:(?:no|em|de|in|on|by) )?(?:pix|cartao|dinheiro|debito|credito|cheque|cash|card)';
 const PER = '(?:o|a|no|na|por|p|p /|pelo|cada|per|an|the|/)';
 const PRICED_UNIT = String.raw`(?:tonelada|ton|t|tonne|noite|night|dia|day|hora|hour|eixo|axle|saca|unidade|cabeca|<\S+:(?:diaria|peca)>)`;
 const COPULA = createAlternation(`a, de, do, e, em, por, ta, tava, estava, esta, saiu, saiu a, saiu por, foi, custou,
@@ -157,10 +160,17 @@ export const ROLE_RULES: RoleRule[] = [
   {
     role: 'fallbackAmount',
     patterns: [
-      '(?<=(?:era|seria|custava|pediu|pediram|queria|queriam|orcou|tava|quoted|asked|wanted|was) (?:me |for |de )?){money}(?= (?:\\S+ ){0,8}(?:{money}))(?! (?:\\S+ ){0,3}{subject})',
+      '(?<=(?:era|seria|quase|almost|custava|pediu|pediram|queria|queriam|orcou|tava|quoted|asked|wanted|was) (?:me |for |de )?){money}(?= (?:\\S+ ){0,8}(?:{money}))(?! (?:\\S+ ){0,3}{subject})',
       '(?<=de ){money}(?= por {money})',
       String.raw`(?<=<freight:(?:frete|freight)\S*> (?:(?:e|era|foi|total|fechado|is|was) )?(?:de|of|era|e|is) ){money}`,
       String.raw`(?<=<maintenance:(?:pneus?|tires?|tyres?)> )(?:215|235|275|295|385|1000|1100)(?= (?:\S+ ){0,4}{money})`,
+    ],
+  },
+  {
+    role: 'partialAmount',
+    patterns: [
+      `{money}(?= ${BY_METHOD} (?:(?:e|,|mais|and) )?{money} ${BY_METHOD} )`,
+      `(?<={money} ${BY_METHOD} (?:(?:e|,|mais|and) )?){money}(?= ${BY_METHOD} )`,
     ],
   },
   { role: 'amount', patterns: ['{money}'] },

@@ -1,0 +1,104 @@
+import { describe, expect, it } from 'vitest';
+import { parseTestMessage } from '../../../test/support/parse-test-message.ts';
+
+describe('amount notation', () => {
+  it.each([
+    ['87,30', 8730],
+    ['87.30', 8730],
+    ['R$87,30', 8730],
+    ['r$ 87,3', 8730],
+    ['3.000', 300000],
+    ['3 mil', 300000],
+    ['três mil', 300000],
+    ['1.250,50', 125050],
+    ['1,250.50', 125050],
+    ['R$ 1 250,50', 125050],
+    ['quarenta e sete e noventa', 4790],
+    ['doze reais e cinco centavos', 1205],
+    ['mil e meio', 150000],
+    ['um barão', 100000],
+    ['dois pau e meio', 250000],
+    ['três e duzentos', 320000],
+    ['1,3k', 130000],
+    ['4 mil e 70', 407000],
+    ['cinquentão', 5000],
+    ['oitenta mangos', 8000],
+    ['seis vírgula cinco mil', 650000],
+    ['fourteen hundred', 140000],
+    ['a hundred and five', 10500],
+    ['nineteen ninety', 1990],
+    ['um milhão', 100000000],
+  ])('reads %s as %i cents', (amount, amountCents) => {
+    expect(parseTestMessage(`oficina ${amount}`)).toMatchObject([{ amountCents }]);
+  });
+
+  it.each(['1.000.000,01', '3 milhões', '0', '9'.repeat(30)])('leaves the out-of-range amount %s empty', (amount) => {
+    expect(parseTestMessage(`paguei ${amount} na oficina`)).toMatchObject([{ amountCents: null }]);
+  });
+});
+
+describe('calculated amounts', () => {
+  it.each([
+    ['abasteci 200 L a 6,159', 123180],
+    ['o litro tava 5,80 e botei 100 litros', 58000],
+    ['cem litros a seis e quinze', 61500],
+    ['287,5 litros a 6,09', 175088],
+    ['got 50 liters at six twenty per liter', 31000],
+    ['3 diárias de 110', 33000],
+    ['4 pneus a 2.150 cada', 860000],
+    ['frete de 30 toneladas a 200 a tonelada', 600000],
+    ['recebi 70% do frete de 10 mil', 700000],
+    ['almoço, dei 50 e voltou 14 de troco', 3600],
+    ['oficina 300 no pix e 200 no dinheiro', 50000],
+  ])('calculates "%s" as %i cents', (text, amountCents) => {
+    expect(parseTestMessage(text)).toMatchObject([{ amountCents }]);
+  });
+
+  it('prefers a stated total to litres × price', () => {
+    expect(parseTestMessage('100 litros a 6,00, deu 590')).toMatchObject([{ amountCents: 59000 }]);
+  });
+
+  it('does not take a grouped amount for a price per litre', () => {
+    expect(parseTestMessage('diesel 3.100 reais 520 litros')).toMatchObject([{ amountCents: 310000 }]);
+  });
+});
+
+describe('numbers that are not money', () => {
+  it.each([
+    'na BR-381',
+    'na br 381',
+    'no km 77',
+    'placa QRS4B21',
+    'placa ABC-1234',
+    'com 6 eixos',
+    'às 09:15',
+    'pneu 275/80 R22.5',
+    'óleo 15w40',
+    'com 37 toneladas',
+    'hodômetro 812.400',
+    'do FH 540',
+    'nota 48211',
+    'com 20 de desconto',
+  ])('ignores "%s"', (detail) => {
+    expect(parseTestMessage(`conserto ${detail} deu 45`)).toMatchObject([{ amountCents: 4500 }]);
+  });
+
+  it.each(['diesel S10 450', 'diesel s-500 450', 'ARLA 32 450'])('ignores the product number in "%s"', (text) => {
+    expect(parseTestMessage(text)).toMatchObject([{ amountCents: 45000 }]);
+  });
+});
+
+describe('self-corrections', () => {
+  it.each([
+    'janta 40, quer dizer, 45',
+    'janta quarenta não quarenta e cinco',
+    'dinner was 40, sorry, 45',
+    'a janta era 50 mas paguei 45',
+  ])('keeps the last amount of "%s"', (text) => {
+    expect(parseTestMessage(text)).toMatchObject([{ amountCents: 4500 }]);
+  });
+
+  it('keeps the unit of a corrected quantity', () => {
+    expect(parseTestMessage('abasteci 300 litros, não, 320')).toMatchObject([{ liters: 320, amountCents: null }]);
+  });
+});

@@ -1,0 +1,103 @@
+import { assert, constantFrom, array, oneof, property, string } from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { parseTestMessage } from '../../../test/support/parse-test-message.ts';
+import { LIMITS } from '../../limits.ts';
+
+describe('several entries', () => {
+  it.each([
+    'almoço 35 pedágio 12',
+    '35 almoço 12 pedágio',
+    '35 de almoço e 12 de pedágio',
+    'almoço 35 e 12 de pedágio',
+    'almoço trinta e cinco pedágio doze',
+    'almoço: 35\npedágio: 12',
+    'almoço 35, pedágio 12, total 47',
+    'gastei 47: 35 no almoço e 12 no pedágio',
+    'lunch 35 and 12 in tolls',
+  ])('splits "%s"', (text) => {
+    expect(parseTestMessage(text)).toMatchObject([
+      { categoryId: 'food', amountCents: 3500 },
+      { categoryId: 'toll', amountCents: 1200 },
+    ]);
+  });
+
+  it('repeats the category for an amount with no subject', () => {
+    const entries = parseTestMessage('um pedágio de 24 e outro de 31');
+
+    expect(entries).toMatchObject([{ categoryId: 'toll' }, { categoryId: 'toll' }]);
+  });
+
+  it('gives each entry its own kind', () => {
+    expect(parseTestMessage('recebi 5 mil e gastei 2 mil de diesel')).toMatchObject([
+      { kind: 'revenue' },
+      { kind: 'expense' },
+    ]);
+  });
+
+  it('carries an opening date to later entries', () => {
+    expect(parseTestMessage('ontem janta 42, hotel 130')).toMatchObject([
+      { date: '2027-03-16' },
+      { date: '2027-03-16' },
+    ]);
+  });
+
+  it('carries an opening city to later entries', () => {
+    const entries = parseTestMessage('em Uberaba jantei por 39 e paguei 125 de hotel');
+
+    expect(entries).toMatchObject([{ city: { name: 'Uberaba' } }, { city: { name: 'Uberaba' } }]);
+  });
+
+  it('drops a plan that follows an entry', () => {
+    expect(parseTestMessage('almocei 35 e vou abastecer uns 2 mil')).toMatchObject([{ categoryId: 'food' }]);
+  });
+});
+
+describe('an entry with no amount', () => {
+  it.each([
+    ['paguei o borracheiro', 'maintenance'],
+    ['abasteci mas esqueci o valor', 'fuel'],
+    ['caiu o adiantamento', 'freight'],
+  ])('keeps "%s" with an empty amount', (text, categoryId) => {
+    expect(parseTestMessage(text)).toMatchObject([{ categoryId, amountCents: null }]);
+  });
+});
+
+describe('a message that is no entry', () => {
+  it.each([
+    '',
+    '👍',
+    'boa noite, cheguei bem',
+    'quanto gastei de diesel?',
+    'amanhã vou trocar os pneus, uns 9 mil',
+    'ainda não recebi o saldo de 3 mil',
+    'me ofereceram um frete de 7 mil',
+    'o hotel aqui custa 200',
+    'faltam 320 km',
+    'chuva forte na 277',
+    'I will refuel tomorrow',
+  ])('gives no entry for "%s"', (text) => {
+    expect(parseTestMessage(text)).toEqual([]);
+  });
+});
+
+describe('arbitrary text', () => {
+  const word = constantFrom(
+    ...'diesel recebi mil e meio de a R$ litros km dia às não , 0 1 6,159 99999999 31/02 em Natal'.split(' '),
+  );
+  const message = array(oneof(word, word, string({ unit: 'grapheme' })), { maxLength: 30, size: 'max' }).map((words) =>
+    words.join(' '),
+  );
+
+  it('gives only amounts within the limits', () => {
+    assert(
+      property(message, (text) =>
+        parseTestMessage(text).every(
+          ({ amountCents }) =>
+            amountCents === null ||
+            (Number.isInteger(amountCents) && amountCents >= 1 && amountCents <= LIMITS.maxAmountCents),
+        ),
+      ),
+      { seed: 1, numRuns: 300 },
+    );
+  });
+});
