@@ -1,6 +1,6 @@
 import type { RecordInput } from '@/data/commands/record-input';
 import type { Account, RecordsByType, RecordType } from '@/domain/records';
-import { createFakeApi } from './fake-api';
+import { createScriptedApi } from './scripted-api';
 import { createSimulatedPhone } from './simulated-phone';
 
 /** After the stamps of the record builders. */
@@ -15,11 +15,11 @@ export const FUEL_INPUT: RecordInput<'entry'> = {
   occurredAt: TEST_TIME,
 };
 
-export type RecordLists = { [Type in RecordType]?: RecordsByType[Type][] };
+type RecordLists = { [Type in RecordType]?: RecordsByType[Type][] };
 
-/** A phone that has signed in and pulled `records` from a fake API. Both clocks stand still at `TEST_TIME`. */
+/** A phone that has signed in and pulled `records` from a scripted API. Both clocks stand still at `TEST_TIME`. */
 export async function createSignedInPhone(records: RecordLists = {}, account?: Account) {
-  const api = createFakeApi(account);
+  const api = createScriptedApi(account);
   api.getTimeMs = () => Date.parse(TEST_TIME);
   for (const [type, list] of Object.entries(records)) list.forEach((item) => api.putRecords(type as RecordType, item));
 

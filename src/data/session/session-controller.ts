@@ -7,6 +7,7 @@ import {
   type DevicePreferences,
   type PreferenceStore,
 } from '../preferences/preference-stores';
+import { guardWrites } from '../storage/user-stores';
 import type { SessionDependencies } from './session-dependencies';
 import { SessionLifecycle, type SessionSnapshot } from './session-lifecycle';
 import { createProvisionalAccount } from './session-state';
@@ -39,7 +40,7 @@ export interface SessionController {
 
 export function createSessionController(dependencies: SessionDependencies): SessionController {
   const { apiUrl, fetch, keyValueStorage } = dependencies;
-  const deviceStore = keyValueStorage.openStore('device', { recoverOnError: true });
+  const deviceStore = guardWrites(keyValueStorage.openStore('device', { recoverOnError: true }));
   const createClient = (token: string | null): ApiClient =>
     createApiClient({ apiUrl, fetch, getToken: () => Promise.resolve(token) });
   const publicApi = createClient(null);

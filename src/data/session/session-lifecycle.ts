@@ -70,15 +70,20 @@ export class SessionLifecycle {
     if (!shallow(state, this.snapshotStore.getState().state)) this.snapshotStore.setState({ state });
   }
 
-  /** Only `deleted` erases the user's data; `revoked` drops the fleet's records and keeps the outbox. */
+  /**
+   * Only `deleted` erases the user's data. The server's copies, which can be pulled again, are dropped on `revoked` and
+   * on a sign-out with nothing pending; the outbox and the queues stay.
+   */
   async end(reason: SignOutReason | null): Promise<void> {
     const { keyValueStorage, fileStorage, tokenStorage } = this.dependencies;
     const userId = this.current?.session.userId;
+    const isFullySynced = this.current?.session.records.outbox.list().length === 0;
+    const dropsRecords = reason === 'revoked' || (reason === null && isFullySynced);
     this.current?.session.close();
     this.current = null;
     // Erased before the stored session is, so that after a kill the server's answer repeats the erasure.
     if (userId && reason === 'deleted') eraseUserStores(keyValueStorage, userId);
-    if (userId && reason === 'revoked') openUserStore(keyValueStorage, userId, 'records').clearAll();
+    if (userId && dropsRecords) openUserStore(keyValueStorage, userId, 'records').clearAll();
     try {
       if (userId && reason === 'deleted') await fileStorage.deleteDirectory(userId);
     } finally {

@@ -39,7 +39,7 @@ export class UserSession {
   private isClosed = false;
 
   constructor(
-    private readonly dependencies: SessionDependencies,
+    private readonly dependencies: Omit<SessionDependencies, 'connectivity'>,
     { account, token, onEnded }: UserSessionOptions,
   ) {
     this.userId = account.user.id;

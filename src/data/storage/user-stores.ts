@@ -25,7 +25,7 @@ export function eraseUserStores(storage: KeyValueStorage, userId: string): void 
  * Reports a failed write as a `StorageWriteError`, and refuses writes once `isClosed()`, so that a late response cannot
  * refill the stores of a deleted account.
  */
-export function guardWrites(store: KeyValueStore, isClosed: () => boolean): KeyValueStore {
+export function guardWrites(store: KeyValueStore, isClosed = (): boolean => false): KeyValueStore {
   function write(key: string, operation: () => void): void {
     if (isClosed()) throw new StorageWriteError(`cannot write key ${key}: the session is closed`);
     try {

@@ -29,12 +29,13 @@ export class SyncLoop {
     private readonly onAccessRevoked: () => void,
   ) {
     this.cycle = new SyncCycle(context);
+    const hasPulled = context.records.serverCopies.getPullPosition().cursor !== undefined;
     this.statusStore = createStore<SyncStatus>(() => ({
       isOnline: true,
       isSyncing: false,
       pendingCount: 0,
       rejectedChanges: [],
-      lastSyncedAt: readJson<string>(context.settings, LAST_SYNCED_AT_KEY) ?? null,
+      lastSyncedAt: hasPulled ? (readJson<string>(context.settings, LAST_SYNCED_AT_KEY) ?? null) : null,
       errorCode: null,
     }));
     this.publishOutbox();
