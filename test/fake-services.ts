@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { createElement, useEffect, useImperativeHandle } from 'react';
-import { View } from 'react-native';
 import type { CameraViewProps } from '@/services/camera-view';
 import type { DateTimePickerProps } from '@/services/date-time-picker';
 import type { TemporaryFile } from '@/services/file-storage';
@@ -22,13 +21,13 @@ const FAKE_VOICE = { uri: 'file:///cache/voice.m4a', mime: 'audio/mp4', sizeByte
 function FakeCameraView({ ref, onReady }: CameraViewProps) {
   useImperativeHandle(ref, () => ({ takePhoto: async () => FAKE_PHOTO }));
   useEffect(() => onReady(), [onReady]);
-  return createElement(View, { testID: 'camera' });
+  return createElement('View', { testID: 'camera' });
 }
 
 // These two keep their props, for `fireEvent(screen.getByTestId('map'), 'pick', position)` and for assertions.
-const FakeMapView = (props: MapViewProps) => createElement(View, { ...props, testID: 'map' });
+const FakeMapView = (props: MapViewProps) => createElement('View', { ...props, testID: 'map' });
 const FakeDateTimePicker = (props: DateTimePickerProps) =>
-  createElement(View, { ...props, testID: 'date-time-picker' });
+  createElement('View', { ...props, testID: 'date-time-picker' });
 
 /**
  * A phone that is online, has every permission and has no position. Device calls are Jest mocks; `device` changes what

@@ -40,9 +40,10 @@ export function BrowserDateTimePicker(props: DateTimePickerProps): ReactElement 
         style={{
           colorScheme: props.colorScheme,
           accentColor: props.accentColor,
-          font: '500 22px Outfit',
-          margin: '12px 20px 28px',
-          padding: '14px 18px',
+          font: '500 17px Outfit',
+          margin: '12px 0 28px',
+          padding: 14,
+          outlineColor: props.accentColor,
           border: `2px solid ${props.accentColor}`,
           borderRadius: 14,
           background: 'transparent',

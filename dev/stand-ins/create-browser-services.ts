@@ -1,13 +1,13 @@
 import { randomUUID } from 'expo-crypto';
 import { startPlayback } from '@/services/phone/audio-playback';
 import { createServerBilling } from '@/services/phone/billing';
-import { createCameraView } from '@/services/phone/camera-view';
 import { phoneConnectivity } from '@/services/phone/connectivity';
 import { mmkvStorage } from '@/services/phone/key-value-storage';
 import { createMediaPicker } from '@/services/phone/media-picker';
 import { createPhotoConverter } from '@/services/phone/photo-converter';
 import type { Services } from '@/services/services';
 import { startBrowserRecording } from './browser-audio-recording';
+import { createBrowserCameraView } from './browser-camera-view';
 import { BrowserDateTimePicker } from './browser-date-time-picker';
 import { browserFileStorage, readBlobSize } from './browser-file-storage';
 import { loadBrowserFonts } from './browser-fonts';
@@ -36,7 +36,7 @@ export function createBrowserServices(apiUrl: string): Services {
     sharing: browserSharing,
     haptics: { playFeedback: () => undefined },
     billing: createServerBilling(connection),
-    CameraView: createCameraView(convertPhoto),
+    CameraView: createBrowserCameraView(convertPhoto),
     DateTimePicker: BrowserDateTimePicker,
     MapView: BrowserMapView,
   };

@@ -114,3 +114,14 @@ it('deletes points after 90 days', async () => {
 
   expect(await listStoredBatchIds(trip)).toEqual([recentBatch.id]);
 });
+
+it.each([
+  ['active', STARTED, undefined],
+  ['finished', FINISHED, true],
+])('tells the phone whether the trip has ended (%s)', async (_status, lifecycle, expectedHasTripEnded) => {
+  const { driver, trip } = await createTestFleetWithDriver(server, lifecycle);
+
+  const response = await driver.api.post('/track-batches').send({ batches: [buildTrackBatch(trip.id)] });
+
+  expect(response.body.results[0].hasTripEnded).toBe(expectedHasTripEnded);
+});

@@ -18,7 +18,7 @@ interface LabelLayout {
 export const LABEL_FONT_SIZE = 11;
 export const LABEL_OFFSET = 7;
 const CHARACTER_WIDTH = 6;
-const LABEL_SPACING = 14;
+const LABEL_SPACING = 20;
 const MAX_LABEL_COUNT = 24;
 
 export function expandRectangle({ left, top, right, bottom }: Rectangle, margin: number): Rectangle {
