@@ -3,7 +3,8 @@ import Paperclip from 'lucide-react-native/icons/paperclip';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useEntryAttachments, useRecord } from '@/data/hooks/use-records';
+import { useRecord } from '@/data/hooks/use-records';
+import { useEntryReceiptCount } from '@/data/media/use-media';
 import { formatTime } from '@/domain/date-format';
 import { getSignedAmountCents } from '@/domain/money';
 import type { Entry } from '@/domain/records';
@@ -21,7 +22,7 @@ import { useDates } from './use-dates';
 
 function ReceiptMark({ entryId }: { entryId: string }): ReactElement | null {
   const { t } = useTranslation();
-  const receiptCount = useEntryAttachments(entryId).length;
+  const receiptCount = useEntryReceiptCount(entryId);
   if (receiptCount === 0) return null;
   return (
     <View aria-label={t('common.receiptCount', { count: receiptCount })} className="flex-row items-center gap-0.5">

@@ -2,6 +2,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import { type ApiClient, createApiClient, type RequestBody, type ResponseBody } from '@/api/api-client';
 import { ApiError, hasApiErrorCode } from '@/api/api-error';
 import { type CityState, createCityStore } from '../cities/city-store';
+import { addMediaStep } from '../media/upload-queue';
 import {
   createDevicePreferences,
   type DevicePreferences,
@@ -56,6 +57,7 @@ export function createSessionController(dependencies: SessionDependencies): Sess
     });
     // Not awaited: the first download must not delay the queues behind it.
     session.sync.addStep('cities', async () => void cityStore.getState().loadCities());
+    addMediaStep(session);
   }
 
   async function refreshAccount(session: UserSession): Promise<void> {

@@ -1,0 +1,64 @@
+import { ApiError, type ApiErrorCode } from '@/api/api-error';
+import type { UserSession } from '../session/user-session';
+import { StorageWriteError } from '../storage/user-stores';
+import { cleanUpMedia } from './clean-up-media';
+import { getMediaStore, type QueuedReceipt } from './media-store';
+import { writeAttachment } from './receipts';
+import { uploadFile } from './upload-file';
+
+export const UPLOAD_RETRY_DELAY_MS = 25_000;
+/** A cycle waits this long for uploads, so that a quick one is pushed with it. A slower one continues beside the sync. */
+const STEP_TIMEOUT_MS = 2_000;
+/** The same bytes would fail again, so these wait for the user's Retry. */
+const PERMANENT_ERROR_CODES: ApiErrorCode[] = ['payload_too_large', 'unsupported_media', 'empty_file', 'not_found'];
+
+function isReceiptDue(session: UserSession, { entryId, fileId }: QueuedReceipt): boolean {
+  const file = getMediaStore(session).files.get(fileId);
+  if (!file || !session.records.getRecord('entry', entryId)) return false;
+  if (file.errorCode === null) return true;
+  const elapsedMs = Math.abs(session.clock.getDeviceTimeMs() - file.usedAtMs);
+  return !PERMANENT_ERROR_CODES.includes(file.errorCode) && elapsedMs >= UPLOAD_RETRY_DELAY_MS;
+}
+
+/** Uploads one file at a time, each at most once per run, including those that are queued meanwhile. */
+async function uploadReceipts(session: UserSession): Promise<void> {
+  const attemptedIds = new Set<string>();
+  const findNextReceipt = (): QueuedReceipt | undefined =>
+    getMediaStore(session)
+      .queuedReceipts.list()
+      .find((receipt) => !attemptedIds.has(receipt.id) && isReceiptDue(session, receipt));
+
+  for (let receipt = findNextReceipt(); receipt; receipt = findNextReceipt()) {
+    attemptedIds.add(receipt.id);
+    try {
+      await uploadFile(session, receipt.fileId);
+      writeAttachment(session, receipt.id);
+    } catch (error) {
+      // No connection, a full disk or a closed session: the receipts stay queued for a later cycle.
+      if (error instanceof StorageWriteError) return;
+      if (!(error instanceof ApiError)) throw error;
+      if (error.code === 'offline') return;
+    }
+  }
+}
+
+async function waitAtMost(task: Promise<void>, timeoutMs: number): Promise<void> {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const timeout = new Promise((resolve) => (timer = setTimeout(resolve, timeoutMs)));
+  await Promise.race([task, timeout]).finally(() => clearTimeout(timer));
+}
+
+/** Call once, when the session opens. */
+export function addMediaStep(session: UserSession): void {
+  let isUploading = false;
+  session.sync.addStep('media', async () => {
+    if (!isUploading) {
+      isUploading = true;
+      await waitAtMost(
+        uploadReceipts(session).finally(() => (isUploading = false)),
+        STEP_TIMEOUT_MS,
+      );
+    }
+    await cleanUpMedia(session);
+  });
+}
