@@ -17,6 +17,7 @@ describe('amount notation', () => {
     ['doze reais e cinco centavos', 1205],
     ['mil e meio', 150000],
     ['um barão', 100000],
+    ['meio barão', 50000],
     ['dois pau e meio', 250000],
     ['três e duzentos', 320000],
     ['1,3k', 130000],
@@ -56,6 +57,23 @@ describe('calculated amounts', () => {
 
   it('prefers a stated total to litres × price', () => {
     expect(parseTestMessage('100 litros a 6,00, deu 590')).toMatchObject([{ amountCents: 59000 }]);
+  });
+
+  it('keeps the total with its litres when another subject follows', () => {
+    expect(parseTestMessage('abasteci 300 litros, deu 1800 e almocei')).toMatchObject([
+      { liters: 300, amountCents: 180000 },
+    ]);
+  });
+
+  it('does not take a small toll for a price per litre', () => {
+    expect(parseTestMessage('abasteci 900 e paguei 9,80 pedágio')).toMatchObject([
+      { amountCents: 90000 },
+      { amountCents: 980 },
+    ]);
+  });
+
+  it('does not take a count for an amount', () => {
+    expect(parseTestMessage('comprei 1 pneu')).toMatchObject([{ amountCents: null }]);
   });
 
   it('does not take a grouped amount for a price per litre', () => {

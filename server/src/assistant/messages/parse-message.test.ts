@@ -21,6 +21,10 @@ describe('several entries', () => {
     ]);
   });
 
+  it('does not take a small price for the quantity of the next item', () => {
+    expect(parseTestMessage('banho 10 pernoite 50')).toMatchObject([{ amountCents: 1000 }, { amountCents: 5000 }]);
+  });
+
   it('repeats the category for an amount with no subject', () => {
     const entries = parseTestMessage('um pedágio de 24 e outro de 31');
 

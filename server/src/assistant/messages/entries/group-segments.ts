@@ -47,8 +47,16 @@ function isRestatement(segment: Term[]): boolean {
   );
 }
 
+/** In "300 litros, deu 1800 e almocei", the lunch says nothing about the 1800. */
+function dropTrailingClauses(segment: Term[]): Term[] {
+  const valueIndex = segment.findIndex(isValue);
+  const endIndex = segment.findIndex((term, index) => index > valueIndex && isBoundary(term));
+  return endIndex < 0 ? segment : segment.slice(0, endIndex);
+}
+
 function isContinuation(group: Term[], segment: Term[]): boolean {
-  if (group.length > MAX_GROUP_TERM_COUNT || differInCategory(group, segment)) return false;
+  if (group.length > MAX_GROUP_TERM_COUNT) return false;
+  if (differInCategory(group, isPriced(group) ? segment : dropTrailingClauses(segment))) return false;
   const valueType = segment.find(isValue)?.type;
   if (valueType === 'fallbackAmount') return !hasTerm(segment, 'addition');
   if (valueType === 'partialAmount') return !isPriced(group) || !hasOwnSubject(segment);

@@ -81,9 +81,11 @@ export function readNumeral(
   index: number,
   isSeparate: (group: NumeralReading) => boolean,
 ): NumeralReading | null {
-  const group = readDecimalGroup(terms, index);
+  const isHalfOfMultiplier = getSymbol(terms, index) === 'meio' && MULTIPLIER_WORDS.has(getSymbol(terms, index + 1));
+  const group = isHalfOfMultiplier ? { value: 0.5, endIndex: index + 1 } : readDecimalGroup(terms, index);
   const afterHalfIndex = group && skipHalf(terms, group.endIndex);
-  const head = group && afterHalfIndex ? { value: group.value + 0.5, endIndex: afterHalfIndex } : group;
+  const head: NumeralReading | null =
+    group && afterHalfIndex ? { value: group.value + 0.5, endIndex: afterHalfIndex } : group;
   const multiplierIndex = head?.endIndex ?? index;
   const multiplierWord = getSymbol(terms, multiplierIndex);
   const multiplier = MULTIPLIER_WORDS.get(multiplierWord);

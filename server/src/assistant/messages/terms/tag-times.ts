@@ -10,7 +10,7 @@ const HALF = '(?<half> e meia)?';
 const TIME_PATTERNS = [
   String.raw`(?:(?:as|at) )?(?<hour>\d{1,2})[:h](?<minute>\d\d)${HOUR_UNIT}?(?: ${PERIOD})?`,
   `(?:as|at|umas|pelas|das) ${SPOKEN_HOUR}${HOUR_UNIT}?${HALF} ${PERIOD}`,
-  String.raw`(?<hour>\d{1,2})(?<!(?:1[3-9]|[2-9]\d))(?! de )${HOUR_UNIT}?${HALF} ${PERIOD}`,
+  String.raw`(?<!{subject} )(?<hour>\d{1,2})(?<!(?:1[3-9]|[2-9]\d))(?! de )${HOUR_UNIT}?${HALF} ${PERIOD}`,
   String.raw`(?:as|volta das|pelas) ${SPOKEN_HOUR}${HOUR_UNIT}?${HALF}(?! (?:<\S+s>|[a-z]{3,}s|litro) )`,
   String.raw`(?<hour>\d{1,2}) (?:h|hs|oclock)(?! (?:de|parado|a) )`,
   `(?:ao )?(?<noon>meio dia|noon|midday)${HALF}`,

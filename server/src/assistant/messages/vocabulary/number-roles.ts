@@ -129,7 +129,9 @@ export const ROLE_RULES: RoleRule[] = [
     role: 'quantity',
     patterns: [
       String.raw`\d\d?(?= (?:<\S+s(?:_\S+)?>|(?!mais|depois|apos|menos|atras)[a-z]{3,}s) )`,
-      String.raw`\d\d?(?= {subject} (?:\S+ ){0,3}{money})`,
+      // After a subject, the 10 of "banho 10 pernoite 50" is that subject's price.
+      String.raw`(?<!{subject} )\d\d?(?= {subject} (?:\S+ ){0,3}{money})`,
+      '[1-4](?= {subject})',
     ],
     max: 12,
   },
@@ -141,7 +143,7 @@ export const ROLE_RULES: RoleRule[] = [
   {
     role: 'literPrice',
     patterns: [
-      String.raw`(?<=(?:<fuel:\S+>|<liters>)(?: (?:{word}|[,.]|<city>|<date>|{money})){0,6} )(?<!e )\$?\d\d?(?:\.\d+)?(?! (?:de|no|na|on|for) <(?!fuel|city))`,
+      String.raw`(?<=(?:<fuel:\S+>|<liters>)(?: (?:{word}|[,.]|<city>|<date>|{money})){0,6} )(?<!e )\$?\d\d?(?:\.\d+)?(?! (?:(?:de|no|na|on|for) )?<(?!fuel)\S+:)`,
       String.raw`(?<=(?:<fuel:\S+>|<liters>)(?: \S+){0,4} (?:a|at|x|ta|tava|preco) ){money}`,
       String.raw`(?<=(?:a|at) ){money}(?= (?:\S+ ){0,4}<liters>)`,
       '{money}(?= x <liters>)',

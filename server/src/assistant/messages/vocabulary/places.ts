@@ -17,7 +17,7 @@ export const VENUE_PREFIX = compileEnding(
 /** Words that introduce a destination, or the name of a business, road or person. */
 export const NON_LOCATION_PREFIX =
   compileEnding(`pra, pro, p, p /, ate, sentido, destino, rumo a, to, towards, rodovia, ponte, ponte rio, rua,
-  avenida, av, via, transportadora, cliente, seu, dona, viacao, the`);
+  avenida, av, via, transportadora, cliente, seu, dona, viacao, ao, com o, com a, the`);
 export const BUSINESS_PREFIX = compileEnding(
   'posto, restaurante, churrascaria, hotel, pousada, oficina, no, na, do, da, at',
 );

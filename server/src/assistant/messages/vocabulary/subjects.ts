@@ -54,7 +54,7 @@ export const CATEGORY_VOCABULARIES: CategoryVocabulary[] = [
       lanternagem, pintura, solda, soldador, torneiro, tornearia, moleiro, alinhamento, balanceamento, geometria,
       cambagem, rodizio de pneu, lubrificacao, lubrificante, graxa, engraxada, engraxamento, regulagem, montagem,
       recapagem, recauchutagem, ressolagem, vulcanizacao, remendo, calibragem, pneu, estepe, camara de ar, roda,
-      quinta roda, peca, freio, lona de freio, pastilha, tambor, cuica, catraca, embreagem, plato, cambio,
+      quinta roda, peca, freio, lona de freio, jogo de lona, rebite, pastilha, tambor, cuica, catraca, embreagem, plato, cambio,
       caixa de marcha, diferencial, carda, cardan, cruzeta, rolamento, cubo, retentor, mola, molejo, feixe,
       amortecedor, suspensao, bolsa de ar, bucha, pivo, terminal de direcao, barra de direcao, motor, turbina, turbo,
       bico, injetor, injecao, bomba injetora, bomba dagua, bomba d agua, bomba de, radiador, intercooler, mangueira,
