@@ -29,7 +29,10 @@ const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
 
 module.exports = defineConfig([
   { ignores: ['server', '**/dist', '**/.expo', 'src/api/generated', 'uniwind-types.d.ts', 'test-results'] },
-  expoConfig,
+  // Expo's TypeScript rules name only .ts and .tsx files.
+  expoConfig.map((config) =>
+    config.files?.includes('**/*.ts') ? { ...config, files: [...config.files, '**/*.mts'] } : config,
+  ),
   { settings: { 'import/ignore': ['node_modules'], 'import/resolver': { typescript: true } } },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
   {
