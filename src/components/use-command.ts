@@ -8,8 +8,8 @@ import { showSnackbar } from './ui/snackbar';
 interface CommandRunner {
   /** Gives the command's result, or shows why it failed and gives undefined. */
   runCommand<Result>(command: (session: UserSession) => Result): Result | undefined;
-  /** As `runCommand`, and on success shows `message` with Undo. */
-  runUndoableCommand<Result extends { undo(): unknown }>(
+  /** As `runCommand`, and shows `message` with Undo when the command gives a result. */
+  runUndoableCommand<Result extends { undo(): unknown } | undefined>(
     message: string,
     command: (session: UserSession) => Result,
   ): Result | undefined;

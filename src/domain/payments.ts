@@ -32,6 +32,7 @@ export interface Receivables {
 }
 
 const NO_DUE_DATE = '9999-12-31';
+const USUAL_ADVANCE_FRACTIONS = [0.7, 0.8];
 
 /** `payments` may include those of other trips, which are ignored. */
 export function calculateTripBalance(trip: Trip, payments: readonly Payment[]): TripBalance {
@@ -50,6 +51,14 @@ export function calculateTripBalance(trip: Trip, payments: readonly Payment[]): 
 export function calculateTripBalances(trips: readonly Trip[], payments: readonly Payment[]): TripBalance[] {
   const paymentsByTripId = groupBy(payments, (payment) => payment.tripId);
   return trips.map((trip) => calculateTripBalance(trip, paymentsByTripId.get(trip.id) ?? []));
+}
+
+/** The usual advances on the freight, as far as they fit in what is outstanding. */
+export function listAdvanceOptions(balance: TripBalance): { fraction: number; amountCents: number }[] {
+  return USUAL_ADVANCE_FRACTIONS.map((fraction) => ({
+    fraction,
+    amountCents: Math.round(balance.dueCents * fraction),
+  })).filter(({ amountCents }) => amountCents < balance.outstandingCents);
 }
 
 /** From the day after the due date. */

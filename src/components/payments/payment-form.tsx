@@ -1,0 +1,78 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { deleteRecord } from '@/data/commands/delete-record';
+import { saveRecord, updateRecord } from '@/data/commands/save-record';
+import { listAdvanceOptions, type TripBalance } from '@/domain/payments';
+import { formatPercent } from '@/domain/numbers';
+import type { Payment, PaymentType } from '@/domain/records';
+import { useLanguage } from '@/i18n/use-language';
+import { SegmentedControl } from '../ui/segmented-control';
+import { useCommand } from '../use-command';
+import { type QuickAmount, type Transfer, TransferForm } from './transfer-form';
+import type { TransferTarget } from './use-transfer-editor';
+
+const PAYMENT_TYPES = ['advance', 'balance'] as const;
+
+interface PaymentFormProps {
+  balance: TripBalance;
+  target: TransferTarget<Payment>;
+  onDone: () => void;
+}
+
+export function PaymentForm({ balance, target, onDone }: PaymentFormProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { runUndoableCommand } = useCommand();
+  const { id, existing, initialTransfer } = target;
+  const [paymentType, setPaymentType] = useState<PaymentType>(
+    existing?.paymentType ?? (balance.receivedCents === 0 ? 'advance' : 'balance'),
+  );
+  const [quickAmounts] = useState(() => (existing ? [] : listQuickAmounts()));
+
+  function listQuickAmounts(): QuickAmount[] {
+    const advances = listAdvanceOptions(balance).map(({ fraction, amountCents }) => ({
+      label: formatPercent(fraction, language),
+      amountCents,
+      onSelect: () => setPaymentType('advance'),
+    }));
+    const remainder = {
+      label: t(balance.receivedCents === 0 ? 'payments.form.wholeFreight' : 'payments.form.remainder'),
+      amountCents: balance.outstandingCents,
+      onSelect: () => setPaymentType('balance'),
+    };
+    return balance.outstandingCents > 0 ? [...advances, remainder] : [];
+  }
+
+  function savePayment(transfer: Transfer, changes: Partial<Transfer>): void {
+    runUndoableCommand(t('payments.saved'), (session) =>
+      existing
+        ? updateRecord(session, 'payment', id, {
+            ...changes,
+            ...(paymentType !== existing.paymentType && { paymentType }),
+          })
+        : saveRecord(session, 'payment', { ...transfer, id, paymentType, tripId: balance.trip.id }),
+    );
+    onDone();
+  }
+
+  function deletePayment(): void {
+    runUndoableCommand(t('payments.deleted'), (session) => deleteRecord(session, 'payment', id));
+    onDone();
+  }
+
+  return (
+    <>
+      <SegmentedControl
+        options={PAYMENT_TYPES.map((value) => ({ value, label: t(`payments.types.${value}`) }))}
+        value={paymentType}
+        onChange={setPaymentType}
+      />
+      <TransferForm
+        initialTransfer={initialTransfer}
+        quickAmounts={quickAmounts}
+        onSave={savePayment}
+        onDelete={existing && deletePayment}
+      />
+    </>
+  );
+}
