@@ -1,6 +1,6 @@
 import type { components } from '@/api/generated/schema';
 import type { RejectionCode } from '@/data/records/outbox';
-import type { SyncRecord } from '@/data/records/server-copies';
+import type { SyncRecord } from '@/data/records/copy-format';
 import type { Account, RecordsByType, RecordType } from '@/domain/records';
 
 type Change = components['schemas']['Change'];

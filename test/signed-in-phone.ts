@@ -1,6 +1,6 @@
 import type { RecordInput } from '@/data/commands/record-input';
 import type { Account, RecordsByType, RecordType } from '@/domain/records';
-import { createScriptedApi } from './scripted-api';
+import { createFakeApi } from './fake-api';
 import { createSimulatedPhone } from './simulated-phone';
 
 /** After the stamps of the record builders. */
@@ -17,9 +17,9 @@ export const FUEL_INPUT: RecordInput<'entry'> = {
 
 type RecordLists = { [Type in RecordType]?: RecordsByType[Type][] };
 
-/** A phone that has signed in and pulled `records` from a scripted API. Both clocks stand still at `TEST_TIME`. */
+/** A phone that has signed in and pulled `records` from a fake API. Both clocks stand still at `TEST_TIME`. */
 export async function createSignedInPhone(records: RecordLists = {}, account?: Account) {
-  const api = createScriptedApi(account);
+  const api = createFakeApi(account);
   api.getTimeMs = () => Date.parse(TEST_TIME);
   for (const [type, list] of Object.entries(records)) list.forEach((item) => api.putRecords(type as RecordType, item));
 

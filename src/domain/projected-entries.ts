@@ -29,7 +29,6 @@ export function isCommissionEntryId(entryId: string): boolean {
 
 function createProjectedEntry(fields: ProjectedFields): Entry {
   return {
-    ...fields,
     currency: 'BRL',
     lat: null,
     lng: null,
@@ -43,6 +42,7 @@ function createProjectedEntry(fields: ProjectedFields): Entry {
     paidByDriverId: null,
     receiptKey: null,
     createdBy: null,
+    ...fields,
   };
 }
 

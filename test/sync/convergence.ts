@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { discardChange } from '@/data/commands/rejected-changes';
 import { isProjectedEntry } from '@/data/records/entry-projections';
 import { type Fields, RECORD_TYPES } from '@/data/records/record-fields';
-import type { SyncRecord } from '@/data/records/server-copies';
+import type { SyncRecord } from '@/data/records/copy-format';
 import { UNDO_HOLD_MS } from '@/data/sync/undo-hold';
 import type { SimulatedPhone } from '@test/simulated-phone';
 import { type Fleet, syncWithoutError } from './test-fleet';

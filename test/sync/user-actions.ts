@@ -101,4 +101,17 @@ export const USER_ACTIONS = {
     cancelTrip(context.phone.session, trip.id, context.choice % 2 === 0 ? 0 : 500);
     recordStatus(context, trip.id);
   },
+  closeOrReopenSettlement({ phone: { session }, choice }) {
+    if (!isOwner(session)) return;
+    const items = session.records
+      .listRecords('trip')
+      .filter(
+        ({ status, driverId, syncState }) => status === 'finished' && driverId === 'driver-1' && syncState === 'synced',
+      )
+      .map(({ id }) => ({ type: 'commission' as const, sourceId: id, amountCents: 100 + choice }));
+    const period = { startDate: '2027-01-01', endDate: '2027-01-31' };
+    const status = choice % 3 === 0 ? 'open' : 'closed';
+    const closedAt = status === 'closed' ? session.clock.getTimestamp() : null;
+    saveRecord(session, 'settlement', { id: 'settlement-1', driverId: 'driver-1', ...period, status, closedAt, items });
+  },
 } satisfies Record<string, (context: ActionContext) => void>;

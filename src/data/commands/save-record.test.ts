@@ -1,6 +1,6 @@
 import { buildGeometry } from '@test/drive-simulation';
 import { buildActiveTrip, buildDriver, buildEntry, buildTrip, buildTruck } from '@test/record-builders';
-import { buildAccount } from '@test/scripted-api';
+import { buildAccount } from '@test/fake-api';
 import { createSignedInPhone, FUEL_INPUT, TEST_TIME } from '@test/signed-in-phone';
 import { StorageWriteError } from '../storage/user-stores';
 import { deleteRecord } from './delete-record';

@@ -1,7 +1,7 @@
 import type { Trip } from '@/domain/records';
 import type { PendingChange } from './outbox';
 import { type AnyRecord, getServerOwnedDefaults, OPTIONAL_FIELD_DEFAULTS } from './record-fields';
-import { isTombstone, type ServerCopy } from './server-copies';
+import { isTombstone, type ServerCopy } from './copy-format';
 import { pickNewerTripFields, type TripData } from './trip-merge';
 
 /** The record as screens see it; undefined when either side deleted it. */

@@ -1,12 +1,14 @@
 import { createStore } from 'zustand/vanilla';
 import type { RecordsByType, RecordType } from '@/domain/records';
 import type { KeyValueStore } from '@/services/key-value-storage';
+import { isTombstone, type SyncRecord } from './copy-format';
 import { EntryProjections, isProjectedEntry } from './entry-projections';
 import { Outbox, type PendingChange } from './outbox';
 import { overlayChange } from './overlay-change';
 import { RECORD_TYPES, type RecordKey } from './record-fields';
+import type { RecordTable } from './record-table';
 import { RecordViews } from './record-views';
-import { isTombstone, ServerCopies, type SyncRecord } from './server-copies';
+import { ServerCopies } from './server-copies';
 
 export interface RecordWriter {
   putChange(change: PendingChange): void;
@@ -32,7 +34,7 @@ export class RecordStore extends RecordViews {
     this.serverCopies = new ServerCopies(stores.records);
     this.outbox = new Outbox(stores.outbox);
     this.serverCopies.forEach((type, copy) => {
-      if (!isTombstone(copy)) this.setView(type, copy.id, copy);
+      if (!isTombstone(copy)) this.getTable(type).insert(copy.id, copy);
     });
     for (const change of this.outbox.list()) this.refreshView(change);
     for (const trip of this.listRecords('trip')) this.projections.refreshFreight(trip.id);
@@ -84,10 +86,10 @@ export class RecordStore extends RecordViews {
   }
 
   private refreshView(key: RecordKey): void {
-    this.setView(key.type, key.id, overlayChange(this.serverCopies.get(key), this.outbox.get(key), this.userId));
+    this.getTable(key.type).set(key.id, overlayChange(this.serverCopies.get(key), this.outbox.get(key), this.userId));
   }
 
-  private setView<Type extends RecordType>(type: Type, id: string, record: RecordsByType[Type] | undefined): void {
-    this.tables[type].set(id, record);
+  private getTable<Type extends RecordType>(type: Type): RecordTable<RecordsByType[Type]> {
+    return this.tables[type];
   }
 }

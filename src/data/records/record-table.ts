@@ -19,15 +19,19 @@ export class RecordTable<Item> {
     return this.cachedList;
   }
 
+  /** For an `id` that no index holds. Loading calls it directly, which saves a lookup per record. */
+  insert(id: string, record: Item): void {
+    this.recordsById.set(id, record);
+    this.indexes.forEach((index) => index.add(record));
+    this.cachedList = null;
+  }
+
   set(id: string, record: Item | undefined): void {
     const previousRecord = this.recordsById.get(id);
     if (record === previousRecord) return;
-    if (record) this.recordsById.set(id, record);
+    if (previousRecord) this.indexes.forEach((index) => index.remove(previousRecord));
+    if (record) this.insert(id, record);
     else this.recordsById.delete(id);
-    for (const index of this.indexes) {
-      if (previousRecord) index.remove(previousRecord);
-      if (record) index.add(record);
-    }
     this.cachedList = null;
   }
 }

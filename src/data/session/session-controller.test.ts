@@ -1,6 +1,5 @@
-import { createErrorResponse } from '@test/fake-api';
+import { buildAccount, createErrorResponse, createFakeApi } from '@test/fake-api';
 import { buildCategory, buildEntry, buildTrip } from '@test/record-builders';
-import { buildAccount, createScriptedApi } from '@test/scripted-api';
 import { createSignedInPhone, FUEL_INPUT, TEST_CREDENTIALS } from '@test/signed-in-phone';
 import { createSimulatedPhone } from '@test/simulated-phone';
 import { saveRecord } from '../commands/save-record';
@@ -9,7 +8,7 @@ const DRIVER_ACCOUNT = buildAccount({ role: 'driver', ownerId: 'user-2' });
 const SIGN_UP = { ...TEST_CREDENTIALS, name: 'João' };
 
 function createNewPhone(account = buildAccount()) {
-  const api = createScriptedApi(account);
+  const api = createFakeApi(account);
   return { api, phone: createSimulatedPhone({ apiUrl: 'http://api.test', fetch: api.fetch }) };
 }
 

@@ -1,6 +1,5 @@
-import { createErrorResponse } from '@test/fake-api';
+import { buildAccount, createErrorResponse } from '@test/fake-api';
 import { buildTrip } from '@test/record-builders';
-import { buildAccount } from '@test/scripted-api';
 import { createSignedInPhone } from '@test/signed-in-phone';
 import { updateRecord } from '../commands/save-record';
 

@@ -1,5 +1,5 @@
 import { buildCategory, buildEntry, buildTrip, buildTruck } from '@test/record-builders';
-import { buildAccount } from '@test/scripted-api';
+import { buildAccount } from '@test/fake-api';
 import { createSignedInPhone, FUEL_INPUT } from '@test/signed-in-phone';
 import { saveRecord, updateRecord } from '../commands/save-record';
 

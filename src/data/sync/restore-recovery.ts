@@ -1,7 +1,7 @@
 import type { Account, RecordType, Trip } from '@/domain/records';
 import type { PendingChange } from '../records/outbox';
 import { pickWritableFields } from '../records/record-fields';
-import { isTombstone, type ServerCopy } from '../records/server-copies';
+import { isTombstone, type ServerCopy } from '../records/copy-format';
 import { pickNewerTripFields, type TripData } from '../records/trip-merge';
 import type { SyncContext } from './sync-context';
 
