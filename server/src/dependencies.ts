@@ -6,7 +6,7 @@ import type { Mailer } from './mail/mailer.ts';
 import type { MediaStore } from './media/media-store.ts';
 import type { RouteCalculator } from './routing/route-calculator.ts';
 
-export interface AppSettings {
+interface AppSettings {
   /** Keys the HMACs of one-time codes and rate-limit keys. */
   hmacSecret: string;
   /** The number of reverse proxies whose X-Forwarded-For entries are trusted. */

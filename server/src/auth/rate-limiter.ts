@@ -20,7 +20,7 @@ const IP_RULE_FACTORS = { ipSignUps: 1, ipCodeRequests: 5, ipSignInAttempts: 20 
 
 type RuleName = keyof typeof SUBJECT_RULES | keyof typeof IP_RULE_FACTORS;
 
-export interface RateLimiter {
+interface RateLimiter {
   /** Counts a request by `subject`, and rejects with `rate_limited` past the rule's limit. */
   consume(ruleName: RuleName, subject: string | undefined): Promise<void>;
   /** Takes back one counted request. */

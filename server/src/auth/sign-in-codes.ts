@@ -8,7 +8,7 @@ import { signInCodes } from './tables.ts';
 export const CODE_LIFETIME_MINUTES = 10;
 const MAX_ATTEMPT_COUNT = 5;
 
-export interface SignInCodeKey {
+interface SignInCodeKey {
   emailHmac: string;
   codeHmac: string;
 }

@@ -5,7 +5,7 @@ import type { Endpoint } from './endpoint.ts';
 
 type Parsed<Schema> = Schema extends z.ZodType ? z.output<Schema> : undefined;
 
-export interface HandlerContext<E extends Endpoint> {
+interface HandlerContext<E extends Endpoint> {
   body: Parsed<E['body']>;
   query: Parsed<E['query']>;
   params: Parsed<E['params']>;

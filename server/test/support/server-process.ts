@@ -9,7 +9,7 @@ import { promisify } from 'node:util';
 import supertest from 'supertest';
 import { onTestFinished } from 'vitest';
 
-export const SERVER_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
+const SERVER_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 export const runProgram = promisify(execFile);
 
 /** Builds into a new directory that holds only what a deployment does: no src/, dev/ or .env. */

@@ -6,9 +6,7 @@ import { type PdfDocument, readPdf } from './pdf-document.ts';
 const RENDERED_PIXEL_COUNT = 3_800_000;
 const MAX_RENDERED_SIDE = 3200;
 
-function importCanvas(): Promise<typeof import('@napi-rs/canvas')> {
-  return import('@napi-rs/canvas');
-}
+const importCanvas: Parameters<typeof createIsomorphicCanvasFactory>[0] = () => import('@napi-rs/canvas');
 
 async function renderPage(pdf: PdfDocument, pageNumber: number): Promise<Uint8Array> {
   const { width, height } = (await pdf.getPage(pageNumber)).getViewport({ scale: 1 });
