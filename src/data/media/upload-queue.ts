@@ -1,6 +1,7 @@
 import { ApiError, type ApiErrorCode } from '@/api/api-error';
 import type { UserSession } from '../session/user-session';
 import { StorageWriteError } from '../storage/user-stores';
+import { waitAtMost } from '../sync/wait-at-most';
 import { cleanUpMedia } from './clean-up-media';
 import { getMediaStore, type QueuedReceipt } from './media-store';
 import { writeAttachment } from './receipts';
@@ -40,12 +41,6 @@ async function uploadReceipts(session: UserSession): Promise<void> {
       if (error.code === 'offline') return;
     }
   }
-}
-
-async function waitAtMost(task: Promise<void>, timeoutMs: number): Promise<void> {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const timeout = new Promise((resolve) => (timer = setTimeout(resolve, timeoutMs)));
-  await Promise.race([task, timeout]).finally(() => clearTimeout(timer));
 }
 
 /** Call once, when the session opens. */

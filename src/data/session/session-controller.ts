@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 import { type ApiClient, createApiClient, type RequestBody, type ResponseBody } from '@/api/api-client';
 import { ApiError, hasApiErrorCode } from '@/api/api-error';
+import { addMessageStep } from '../assistant/message-queue';
 import { type CityState, createCityStore } from '../cities/city-store';
 import { addMediaStep } from '../media/upload-queue';
 import {
@@ -57,6 +58,7 @@ export function createSessionController(dependencies: SessionDependencies): Sess
     });
     // Not awaited: the first download must not delay the queues behind it.
     session.sync.addStep('cities', async () => void cityStore.getState().loadCities());
+    addMessageStep(session, () => refreshAccount(session));
     addMediaStep(session);
   }
 
