@@ -73,3 +73,8 @@ export async function createDriver(
   await callApi(user, 'POST', '/auth/invite', { inviteCode: record.data.inviteCode });
   return { ...user, driverId: driver.id };
 }
+
+/** The one-time code in the latest mail to `email`. */
+export async function readSignInCode(email: string): Promise<string> {
+  return (await callApi(null, 'GET', `/dev/mail/latest?email=${encodeURIComponent(email)}`)).code;
+}

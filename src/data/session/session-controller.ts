@@ -19,6 +19,7 @@ const ACCOUNT_REFRESH_INTERVAL_MS = 120_000;
 
 /** `hasInvite` holds the user in the `onboarding` state until `acceptInvite` or `skipInvite`. */
 type WithInvite<Body> = Body & { hasInvite?: boolean };
+type CodeVerification = WithInvite<RequestBody<'verifyCode'>> & { isPasswordReset?: boolean };
 
 /** Methods that need the server reject with an `ApiError`. */
 export interface SessionController {
@@ -30,9 +31,12 @@ export interface SessionController {
   signUp(request: WithInvite<RequestBody<'signUp'>>): Promise<void>;
   logIn(request: WithInvite<RequestBody<'logIn'>>): Promise<void>;
   requestCode(request: RequestBody<'requestCode'>): Promise<void>;
-  verifyCode(request: WithInvite<RequestBody<'verifyCode'>>): Promise<void>;
+  verifyCode(request: CodeVerification): Promise<void>;
+  /** Returns a signed-in owner to the invite step. */
+  beginInvite(): void;
   acceptInvite(inviteCode: string): Promise<void>;
   skipInvite(): void;
+  skipPassword(): void;
   updateAccount(changes: RequestBody<'updateAccount'>): Promise<void>;
   refreshAccount(): Promise<void>;
   /** Works offline. Pending changes wait for this user's next sign-in. */
@@ -69,11 +73,23 @@ export function createSessionController(dependencies: SessionDependencies): Sess
     if (session.getAccount() === accountBefore) lifecycle.update(session, { account });
   }
 
-  async function beginSession({ token, user }: ResponseBody<'logIn'>, hasInvite = false): Promise<void> {
+  async function beginSession(
+    { token, user }: ResponseBody<'logIn'>,
+    hasInvite = false,
+    offersPassword = false,
+  ): Promise<void> {
     const account = await createClient(token)
       .getAccount()
       .catch(() => createProvisionalAccount(user));
-    await lifecycle.begin({ account, hasInvite }, token);
+    await lifecycle.begin({ account, hasInvite, offersPassword }, token);
+  }
+
+  async function verifyCode({ hasInvite, isPasswordReset = false, ...body }: CodeVerification): Promise<void> {
+    // With the current token, if any: verifying one's own address must not revoke the other phones.
+    const response = await createClient(lifecycle.getToken()).verifyCode(body);
+    // The first verification of an address clears its password, so the user may have just lost one.
+    const lacksPassword = !response.isNewUser && !response.user.hasPassword;
+    await beginSession(response, hasInvite, isPasswordReset || lacksPassword);
   }
 
   async function acceptInvite(inviteCode: string): Promise<void> {
@@ -114,14 +130,15 @@ export function createSessionController(dependencies: SessionDependencies): Sess
     signUp: async ({ hasInvite, ...body }) => beginSession(await publicApi.signUp(body), hasInvite),
     logIn: async ({ hasInvite, ...body }) => beginSession(await publicApi.logIn(body), hasInvite),
     requestCode: publicApi.requestCode,
-    // With the current token, if any: verifying one's own address must not revoke the other phones.
-    verifyCode: async ({ hasInvite, ...body }) =>
-      beginSession(await createClient(lifecycle.getToken()).verifyCode(body), hasInvite),
+    verifyCode,
+    beginInvite: () => lifecycle.update(lifecycle.getSession(), { hasInvite: true }),
     acceptInvite,
     skipInvite: () => lifecycle.update(lifecycle.getSession(), { hasInvite: false }),
+    skipPassword: () => lifecycle.update(lifecycle.getSession(), { offersPassword: false }),
     async updateAccount(changes) {
       const session = lifecycle.getSession();
-      lifecycle.update(session, { account: await session.api.updateAccount(changes) });
+      const account = await session.api.updateAccount(changes);
+      lifecycle.update(session, changes.password ? { account, offersPassword: false } : { account });
       session.sync.requestSync();
     },
     async refreshAccount() {

@@ -22,7 +22,7 @@ export class SessionLifecycle {
     state: { status: 'loading' },
     session: null,
   }));
-  private current: { session: UserSession; token: string | null; hasInvite: boolean } | null = null;
+  private current: { session: UserSession; token: string | null; stored: StoredSession } | null = null;
 
   constructor(
     private readonly dependencies: SessionDependencies,
@@ -59,11 +59,11 @@ export class SessionLifecycle {
   update(session: UserSession, changes: Partial<StoredSession>): void {
     if (this.current?.session !== session) return;
     const previousAccount = session.getAccount();
-    const stored = { account: previousAccount, hasInvite: this.current.hasInvite, ...changes };
+    const stored = { ...this.current.stored, account: previousAccount, ...changes };
     if (stored.account.user.ownerId !== previousAccount.user.ownerId) return this.reopenInFleet(stored.account);
 
     writeJson(this.deviceStore, SESSION_KEY, stored);
-    this.current.hasInvite = stored.hasInvite;
+    this.current.stored = stored;
     if (JSON.stringify(stored.account) !== JSON.stringify(previousAccount))
       session.accountStore.setState(stored.account);
     const state = getSessionState(stored);
@@ -105,7 +105,7 @@ export class SessionLifecycle {
     const onEnded = (reason: SignOutReason): void => void this.end(reason);
     const session = new UserSession(this.dependencies, { account: stored.account, token, onEnded });
     writeJson(this.deviceStore, SESSION_KEY, stored);
-    this.current = { session, token, hasInvite: stored.hasInvite };
+    this.current = { session, token, stored };
     this.onOpened(session);
     session.sync.start(this.dependencies.connectivity);
     this.snapshotStore.setState({ state: getSessionState(stored), session });

@@ -6,19 +6,22 @@ export type SessionState =
   | { status: 'loading' }
   /** `reason` is null when the user signed out, or never signed in. */
   | { status: 'signedOut'; reason: SignOutReason | null }
-  /** Authenticated, but still on the auth screens: `acceptInvite` or `skipInvite`, or `updateAccount({ name })`. */
-  | { status: 'onboarding'; step: 'invite' | 'name' }
+  /** Authenticated, but still on the auth screens, until the step's value is given or skipped. */
+  | { status: 'onboarding'; step: 'invite' | 'name' | 'password' }
   | { status: 'signedIn' };
 
 /** What the phone remembers between launches, beside the token. */
 export interface StoredSession {
   account: Account;
   hasInvite: boolean;
+  /** After a sign-in by one-time code, until a password is set or skipped. */
+  offersPassword?: boolean;
 }
 
-export function getSessionState({ account: { user }, hasInvite }: StoredSession): SessionState {
+export function getSessionState({ account: { user }, hasInvite, offersPassword }: StoredSession): SessionState {
   if (hasInvite && user.role === 'owner') return { status: 'onboarding', step: 'invite' };
-  return user.name === '' ? { status: 'onboarding', step: 'name' } : { status: 'signedIn' };
+  if (user.name === '') return { status: 'onboarding', step: 'name' };
+  return offersPassword ? { status: 'onboarding', step: 'password' } : { status: 'signedIn' };
 }
 
 /** Stands in when the connection drops between signing in and `GET /account`, until the first sync. */
