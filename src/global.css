@@ -20,6 +20,8 @@
   --text-3xl--line-height: 42px;
   --text-4xl: 40px;
   --text-4xl--line-height: 48px;
+  --text-5xl: 54px;
+  --text-5xl--line-height: 68px;
 
   --radius-tile: 14px;
   --radius-card: 22px;

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useId, useMemo } from 'react';
 import { useCities } from '@/data/hooks/use-cities';
 import { useUserPreferences } from '@/data/hooks/use-preferences';
 import { useUserSession } from '@/data/hooks/use-session';
@@ -9,7 +9,7 @@ import type { Coordinates } from '@/domain/records';
 import { useServices } from '@/services/services';
 import { usePermission } from '../use-permission';
 
-interface CurrentPlace {
+export interface CurrentPlace {
   /** `placeName` is the nearest city; null abroad, or before the list of cities has been downloaded. */
   place: (Coordinates & { placeName: string | null }) | null;
   /** `off`: location sharing is off. `unavailable`: no fix. `denied` and `blocked`: the permission. */
@@ -27,7 +27,8 @@ export function useCurrentPlace({ isEnabled = true } = {}): CurrentPlace {
   const permission = usePermission('location');
   const isAllowed = isLocationSharingEnabled && permission.status === 'granted';
   const query = useQuery({
-    queryKey: ['currentPosition'],
+    // A key per caller: the position that another screen read may be hours old.
+    queryKey: ['currentPosition', useId()],
     queryFn: () => readSharedPosition(session, services),
     enabled: isEnabled && isAllowed,
   });

@@ -1,0 +1,92 @@
+import Camera from 'lucide-react-native/icons/camera';
+import FileText from 'lucide-react-native/icons/file-text';
+import Images from 'lucide-react-native/icons/images';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ApiError } from '@/api/api-error';
+import { LIMITS } from '@/api/generated/limits';
+import { describeError } from '@/components/describe-error';
+import { useFieldContext } from '@/components/form/form-context';
+import { capturePhoto } from '@/components/media/capture-photo';
+import { ListCard } from '@/components/ui/card';
+import { Chip } from '@/components/ui/chip';
+import { showSnackbar } from '@/components/ui/snackbar';
+import { Text } from '@/components/ui/text';
+import { checkFileSize } from '@/data/media/media-files';
+import type { ReceiptChanges } from '@/data/media/receipt-changes';
+import { useEntryReceipts } from '@/data/media/use-media';
+import type { TemporaryFile } from '@/services/file-storage';
+import { useServices } from '@/services/services';
+import { PickedFileRow, ReceiptRow } from './receipt-row';
+
+/** `draftReceipt` is the file that confirming an assistant's draft will attach. */
+export function ReceiptsField({ entryId }: { entryId: string }): ReactElement {
+  const { t } = useTranslation();
+  const { mediaPicker } = useServices();
+  const field = useFieldContext<ReceiptChanges>();
+  const { addedFiles, removedIds } = field.state.value;
+  const receipts = useEntryReceipts(entryId).filter(({ id }) => !removedIds.includes(id));
+  const count = receipts.length + addedFiles.length;
+
+  async function addFile(pickFile: () => Promise<TemporaryFile | null>): Promise<void> {
+    if (count >= LIMITS.maxAttachmentsPerEntry) return showSnackbar({ message: t('errors.too_many_receipts') });
+    try {
+      const file = await pickFile();
+      if (!file) return;
+      checkFileSize(file);
+      field.handleChange((changes) => ({ ...changes, addedFiles: [...changes.addedFiles, file] }));
+    } catch (error) {
+      showSnackbar({ message: error instanceof ApiError ? describeError(t, error) : t('entries.receipts.openFailed') });
+    }
+  }
+
+  return (
+    <View className="gap-2">
+      <View className="flex-row items-baseline justify-between px-1 pt-1">
+        <Text role="heading" variant="label">
+          {t('entries.receipts.title')}
+        </Text>
+        <Text variant="secondary" tone="muted">
+          {t('entries.receipts.counter', { used: count, max: LIMITS.maxAttachmentsPerEntry })}
+        </Text>
+      </View>
+      {count > 0 && (
+        <ListCard>
+          {receipts.map((receipt) => (
+            <ReceiptRow
+              key={receipt.id}
+              receipt={receipt}
+              onRemove={() => field.handleChange({ addedFiles, removedIds: [...removedIds, receipt.id] })}
+            />
+          ))}
+          {addedFiles.map((file, index) => (
+            <PickedFileRow
+              key={`${index}/${file.uri}`}
+              file={file}
+              onRemove={() =>
+                field.handleChange({
+                  addedFiles: addedFiles.filter((_file, otherIndex) => otherIndex !== index),
+                  removedIds,
+                })
+              }
+            />
+          ))}
+        </ListCard>
+      )}
+      <View className="flex-row flex-wrap gap-2">
+        <Chip
+          icon={Camera}
+          label={t('entries.receipts.camera')}
+          onPress={() => addFile(() => capturePhoto('receipt'))}
+        />
+        <Chip
+          icon={Images}
+          label={t('entries.receipts.gallery')}
+          onPress={() => addFile(() => mediaPicker.pickPhoto())}
+        />
+        <Chip icon={FileText} label="PDF" onPress={() => addFile(() => mediaPicker.pickPdf())} />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,15 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRecords } from '@/data/hooks/use-records';
+import { FirstLoadScreen } from './components/first-load-screen';
+import { ManualEntryForm } from './components/manual-entry-form';
+
+export function NewEntryScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { tripId } = useLocalSearchParams<{ tripId?: string }>();
+  const hasCategories = useRecords('category').length > 0;
+
+  if (!hasCategories) return <FirstLoadScreen title={t('entries.newTitle')} />;
+  return <ManualEntryForm tripId={tripId} />;
+}
