@@ -67,8 +67,10 @@ export function formatShortMonthName(monthKey: string, language: Language): stri
   return formatKey(monthKey, 'MMM', language);
 }
 
-export function formatPeriod(period: Period, language: Language, todayKey?: string): string {
-  return period.monthKey
-    ? formatMonth(period.monthKey, language)
-    : formatDayRange(period.startDate, period.endDate, language, todayKey);
+/** "jan 2027" for a month, "2026" for a calendar year, otherwise a range of days. */
+export function formatPeriod({ startDate, endDate, monthKey }: Period, language: Language, todayKey?: string): string {
+  if (monthKey) return formatMonth(monthKey, language);
+  const year = startDate.slice(0, 4);
+  const isCalendarYear = startDate === `${year}-01-01` && endDate === `${year}-12-31`;
+  return isCalendarYear ? year : formatDayRange(startDate, endDate, language, todayKey);
 }
