@@ -40,6 +40,14 @@ export function getPreviousPeriod(period: Period, timeZone: string): Period {
   return createCustomPeriod(addDaysToKey(period.startDate, -dayCount), addDaysToKey(period.startDate, -1), timeZone);
 }
 
+/** The previous month up to the day of the month of `todayKey`, to compare with a month that is not over. */
+export function getPreviousMonthToDate(todayKey: string, timeZone: string): Period {
+  const monthKey = addMonthsToKey(todayKey.slice(0, 7), -1);
+  const sameDayKey = `${monthKey}-${todayKey.slice(8)}`;
+  const lastDayKey = getLastDayKey(monthKey);
+  return createCustomPeriod(`${monthKey}-01`, sameDayKey < lastDayKey ? sameDayKey : lastDayKey, timeZone);
+}
+
 export function isInPeriod(timestamp: string | null, period: Period): boolean {
   return timestamp !== null && timestamp >= period.start && timestamp < period.end;
 }

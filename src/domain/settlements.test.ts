@@ -1,6 +1,13 @@
 import { buildCashAdvance, buildDriver, buildEntry, buildFinishedTrip, buildSettlement } from '@test/record-builders';
 import { createMonthPeriod } from './periods';
-import { calculateCommission, getSettlementId, listUnsettledItems, sumSettlementItems } from './settlements';
+import {
+  calculateCommission,
+  extendPeriodToItems,
+  getSettlementId,
+  listUnsettledItems,
+  selectPeriodItems,
+  sumSettlementItems,
+} from './settlements';
 
 const january = createMonthPeriod('2027-01', 'America/Sao_Paulo');
 const driver = buildDriver({ commissionBasisPoints: 900, commissionBase: 'net_of_fuel' });
@@ -14,11 +21,12 @@ const records = {
   cashAdvances: [buildCashAdvance({ amountCents: 50_000 })],
   settlements: [],
 };
-const listItemTypes = (overrides) =>
-  listUnsettledItems(driver, january, { ...records, ...overrides }).map(({ type }) => type);
+const listJanuaryItems = (overrides = {}) =>
+  selectPeriodItems(listUnsettledItems(driver, { ...records, ...overrides }), january);
+const listItemTypes = (overrides) => listJanuaryItems(overrides).map(({ type }) => type);
 
 it('owes R$ 330 for 9% of R$ 10,000 net of R$ 3,000 fuel, R$ 200 paid by the driver and R$ 500 advanced', () => {
-  expect(sumSettlementItems(listUnsettledItems(driver, january, records))).toEqual({
+  expect(sumSettlementItems(listJanuaryItems())).toEqual({
     commissionCents: 63_000,
     expenseCents: 20_000,
     cashAdvanceCents: 50_000,
@@ -44,17 +52,30 @@ it.each([{ status: 'cancelled' }, { finishedAt: '2027-02-01T03:00:00.000Z' }])(
 );
 
 it("lists none of another driver's items", () => {
-  expect(listUnsettledItems({ ...driver, id: 'driver-2' }, january, records)).toEqual([]);
+  expect(listUnsettledItems({ ...driver, id: 'driver-2' }, records)).toEqual([]);
 });
 
 it.each([
   ['closed', ['cashAdvance']],
   ['open', ['commission', 'expense', 'cashAdvance']],
 ])('with a %s settlement that holds the commission and the expense, lists %j', (status, expectedTypes) => {
-  const items = listUnsettledItems(driver, january, records).slice(0, 2);
+  const items = listJanuaryItems().slice(0, 2);
   expect(listItemTypes({ settlements: [buildSettlement({ status, items })] })).toEqual(expectedTypes);
 });
 
-it('derives the id from the driver and the period', () => {
-  expect(getSettlementId(driver.id, january)).toBe('settlement-driver-1-2027-01-01-2027-01-31');
+it.each([
+  ['open', 'settlement-driver-1-2027-01-01-2027-01-31-1'],
+  ['closed', 'settlement-driver-1-2027-01-01-2027-01-31-2'],
+])('after a %s settlement of the same period, derives the id %s', (status, expectedId) => {
+  const settlement = buildSettlement({ id: getSettlementId(driver.id, january, []), status });
+  expect(getSettlementId(driver.id, january, [settlement])).toBe(expectedId);
+});
+
+it("extends a period to an earlier item's day in the account's time zone", () => {
+  const cashAdvances = [buildCashAdvance({ paidAt: '2026-12-21T01:00:00.000Z' })];
+  const items = listUnsettledItems(driver, { ...records, cashAdvances });
+  expect(extendPeriodToItems(january, items, 'America/Sao_Paulo')).toMatchObject({
+    startDate: '2026-12-20',
+    endDate: '2027-01-31',
+  });
 });

@@ -1,12 +1,21 @@
 import { groupBy } from './group-by';
 import { sumAmountCents } from './money';
-import { isInPeriod, type Period } from './periods';
+import { createCustomPeriod, isInPeriod, type Period } from './periods';
 import type { CashAdvance, Driver, Entry, Settlement, Trip } from './records';
 import { compareStrings } from './text-folding';
+import { getDayKey } from './time-zone';
 
 const BASIS_POINTS_PER_UNIT = 10_000;
 
+export const SETTLEMENT_ITEM_TYPES = ['commission', 'expense', 'cashAdvance'] as const;
+
 export type SettlementItem = Settlement['items'][number];
+
+export interface DatedItem {
+  item: SettlementItem;
+  /** When the trip finished, or when the expense or the cash advance was paid. */
+  timestamp: string;
+}
 
 export interface SettlementRecords {
   trips: readonly Trip[];
@@ -23,9 +32,28 @@ export interface SettlementTotals {
   dueCents: number;
 }
 
-/** Derived rather than random, so that two phones that close the same settlement write one record. */
-export function getSettlementId(driverId: string, period: Period): string {
-  return `settlement-${driverId}-${period.startDate}-${period.endDate}`;
+/**
+ * Derived rather than random, so that two phones that close the same settlement write one record. The sequence number
+ * skips closed settlements, since a period can be settled again for the items that arrived later.
+ */
+export function getSettlementId(driverId: string, period: Period, settlements: readonly Settlement[]): string {
+  const closedIds = new Set(settlements.filter(({ status }) => status === 'closed').map(({ id }) => id));
+  for (let sequenceNumber = 1; ; sequenceNumber++) {
+    const id = `settlement-${driverId}-${period.startDate}-${period.endDate}-${sequenceNumber}`;
+    if (!closedIds.has(id)) return id;
+  }
+}
+
+/** Newest first. */
+export function listClosedSettlements(driverId: string, settlements: readonly Settlement[]): Settlement[] {
+  return settlements
+    .filter((settlement) => settlement.driverId === driverId && settlement.status === 'closed')
+    .sort((a, b) => compareStrings(b.closedAt ?? '', a.closedAt ?? ''));
+}
+
+/** 0.09 is 9%. For display: `calculateCommission` stays in integers. */
+export function getCommissionFraction(driver: Driver): number {
+  return (driver.commissionBasisPoints ?? 0) / BASIS_POINTS_PER_UNIT;
 }
 
 /** `baseCents` is the freight, less the trip's fuel for a commission net of fuel, and never negative. */
@@ -40,40 +68,69 @@ export function calculateCommission(
   return { baseCents, commissionCents };
 }
 
-function listPeriodItems(driver: Driver, period: Period, records: SettlementRecords): SettlementItem[] {
-  const entriesByTripId = groupBy(records.entries, (entry) => entry.tripId);
-  const commissions = records.trips
-    .filter((trip) => trip.driverId === driver.id && trip.status === 'finished' && isInPeriod(trip.finishedAt, period))
-    .sort((a, b) => compareStrings(a.finishedAt ?? '', b.finishedAt ?? ''))
-    .map((trip): SettlementItem => {
-      const { commissionCents } = calculateCommission(driver, trip, entriesByTripId.get(trip.id) ?? []);
-      return { type: 'commission', sourceId: trip.id, amountCents: commissionCents };
-    });
-  const expenses = records.entries
-    .filter(
-      (entry) => entry.paidByDriverId === driver.id && entry.kind === 'expense' && isInPeriod(entry.occurredAt, period),
-    )
-    .sort((a, b) => compareStrings(a.occurredAt, b.occurredAt))
-    .map(({ id, amountCents }): SettlementItem => ({ type: 'expense', sourceId: id, amountCents }));
-  const cashAdvances = records.cashAdvances
-    .filter((cashAdvance) => cashAdvance.driverId === driver.id && isInPeriod(cashAdvance.paidAt, period))
-    .sort((a, b) => compareStrings(a.paidAt, b.paidAt))
-    .map(({ id, amountCents }): SettlementItem => ({ type: 'cashAdvance', sourceId: id, amountCents }));
-  return [...commissions, ...expenses, ...cashAdvances];
+function createDatedItem(
+  type: SettlementItem['type'],
+  sourceId: string,
+  amountCents: number,
+  timestamp: string,
+): DatedItem {
+  return { item: { type, sourceId, amountCents }, timestamp };
+}
+
+function listDatedItems(driver: Driver, { trips, entries, cashAdvances }: SettlementRecords): DatedItem[] {
+  const entriesByTripId = groupBy(entries, (entry) => entry.tripId);
+  const commissions = trips.flatMap((trip) => {
+    if (trip.driverId !== driver.id || trip.status !== 'finished' || trip.finishedAt === null) return [];
+    const { commissionCents } = calculateCommission(driver, trip, entriesByTripId.get(trip.id) ?? []);
+    return createDatedItem('commission', trip.id, commissionCents, trip.finishedAt);
+  });
+  const expenses = entries
+    .filter((entry) => entry.paidByDriverId === driver.id && entry.kind === 'expense')
+    .map(({ id, amountCents, occurredAt }) => createDatedItem('expense', id, amountCents, occurredAt));
+  const advances = cashAdvances
+    .filter((cashAdvance) => cashAdvance.driverId === driver.id)
+    .map(({ id, amountCents, paidAt }) => createDatedItem('cashAdvance', id, amountCents, paidAt));
+  return [commissions, expenses, advances].flatMap((items) =>
+    items.sort((a, b) => compareStrings(a.timestamp, b.timestamp)),
+  );
 }
 
 function getItemKey(item: SettlementItem): string {
   return `${item.type}:${item.sourceId}`;
 }
 
-/** The items dated in `period` that no closed settlement holds. For a closed settlement, show its own `items`. */
-export function listUnsettledItems(driver: Driver, period: Period, records: SettlementRecords): SettlementItem[] {
+/** Tests whether no closed settlement holds an item. */
+export function createUnsettledFilter(settlements: readonly Settlement[]): (item: SettlementItem) => boolean {
   const settledKeys = new Set(
-    records.settlements.filter(({ status }) => status === 'closed').flatMap(({ items }) => items.map(getItemKey)),
+    settlements.filter(({ status }) => status === 'closed').flatMap(({ items }) => items.map(getItemKey)),
   );
-  return listPeriodItems(driver, period, records).filter(
-    (item) => item.amountCents > 0 && !settledKeys.has(getItemKey(item)),
-  );
+  return (item) => !settledKeys.has(getItemKey(item));
+}
+
+/** The items of any date that no closed settlement holds. For a closed settlement, show its own `items`. */
+export function listUnsettledItems(driver: Driver, records: SettlementRecords): DatedItem[] {
+  const isUnsettled = createUnsettledFilter(records.settlements);
+  return listDatedItems(driver, records).filter(({ item }) => item.amountCents > 0 && isUnsettled(item));
+}
+
+export function selectPeriodItems(datedItems: readonly DatedItem[], period: Period): SettlementItem[] {
+  return datedItems.filter(({ timestamp }) => isInPeriod(timestamp, period)).map(({ item }) => item);
+}
+
+/** The shortest period that includes `period` and every item. */
+export function extendPeriodToItems(period: Period, datedItems: readonly DatedItem[], timeZone: string): Period {
+  let { startDate, endDate } = period;
+  for (const { timestamp } of datedItems) {
+    const dayKey = getDayKey(timestamp, timeZone);
+    if (dayKey < startDate) startDate = dayKey;
+    if (dayKey > endDate) endDate = dayKey;
+  }
+  return createCustomPeriod(startDate, endDate, timeZone);
+}
+
+/** Negative for a cash advance, which lowers the amount due. */
+export function getSignedItemCents({ type, amountCents }: SettlementItem): number {
+  return type === 'cashAdvance' ? -amountCents : amountCents;
 }
 
 export function sumSettlementItems(items: readonly SettlementItem[]): SettlementTotals {

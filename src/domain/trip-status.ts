@@ -1,4 +1,5 @@
 import type { Trip, TripStatus } from './records';
+import { compareStrings } from './text-folding';
 
 export type TripAction = 'start' | 'finish' | 'cancel';
 
@@ -38,4 +39,12 @@ export function createFinishLifecycle(trip: Trip, drivenKm: number, now: string)
 export function createCancelLifecycle(trip: Trip, dueFreightCents: number): TripLifecycle {
   const cancelledFreightCents = trip.startedAt ? dueFreightCents : 0;
   return { ...getLifecycleForAction(trip, 'cancel'), status: 'cancelled', cancelledFreightCents };
+}
+
+/** The planned trip with the earliest planned start; one without a date comes last. */
+export function findNextPlannedTrip(trips: readonly Trip[]): Trip | undefined {
+  const getSortKey = ({ plannedStartAt, id }: Trip): string => `${plannedStartAt ?? '9999'} ${id}`;
+  return trips
+    .filter(({ status }) => status === 'planned')
+    .sort((a, b) => compareStrings(getSortKey(a), getSortKey(b)))[0];
 }

@@ -1,0 +1,1 @@
+export { ClosedSettlementScreen as default } from '@/features/settlements/closed-settlement-screen';

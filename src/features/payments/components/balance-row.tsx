@@ -1,0 +1,51 @@
+import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { MoneyText } from '@/components/money-text';
+import { useDueDateText } from '@/components/payments/use-due-date-text';
+import { formatRouteName, RouteTitle } from '@/components/route-title';
+import { useTripDatesText } from '@/components/trips/use-trip-dates';
+import { Button } from '@/components/ui/button';
+import { PressableScale } from '@/components/ui/pressable-scale';
+import { Text } from '@/components/ui/text';
+import { useCommand } from '@/components/use-command';
+import { useDates } from '@/components/use-dates';
+import { markTripPaid } from '@/data/commands/payment-commands';
+import { isOverdue, type TripBalance } from '@/domain/payments';
+
+export function BalanceRow({ balance }: { balance: TripBalance }): ReactElement {
+  const { t } = useTranslation();
+  const { runUndoableCommand } = useCommand();
+  const { trip, outstandingCents } = balance;
+  const datesText = useTripDatesText(trip);
+  const dueDateText = useDueDateText(balance);
+  const isLate = isOverdue(balance, useDates().todayKey);
+
+  return (
+    <View className="flex-row items-center gap-3 py-3">
+      <PressableScale className="flex-1 gap-0.5" onPress={() => router.push(`/trips/${trip.id}`)}>
+        <View className="flex-row">
+          <RouteTitle trip={trip} variant="body" />
+        </View>
+        <MoneyText cents={outstandingCents} variant="heading" />
+        <Text variant="secondary" tone="muted">
+          {dueDateText === null ? datesText : `${datesText} · `}
+          <Text variant="secondary" tone={isLate ? 'negative' : 'muted'} className={isLate ? 'font-medium' : undefined}>
+            {dueDateText}
+          </Text>
+        </Text>
+      </PressableScale>
+      <Button
+        variant="tinted"
+        size="medium"
+        className="gap-1 px-3"
+        icon={Check}
+        label={t('payments.receivables.markPaidShort')}
+        aria-label={t('payments.receivables.markPaid', { route: formatRouteName(trip) })}
+        onPress={() => runUndoableCommand(t('payments.markedPaid'), (session) => markTripPaid(session, trip.id))}
+      />
+    </View>
+  );
+}

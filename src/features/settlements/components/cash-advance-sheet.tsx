@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type Transfer, TransferForm } from '@/components/payments/transfer-form';
+import type { TransferTarget } from '@/components/payments/use-transfer-editor';
+import { Sheet } from '@/components/ui/sheet';
+import { useCommand } from '@/components/use-command';
+import { deleteRecord } from '@/data/commands/delete-record';
+import { saveRecord, updateRecord } from '@/data/commands/save-record';
+import type { CashAdvance } from '@/domain/records';
+
+interface CashAdvanceSheetProps {
+  driverId: string;
+  target: TransferTarget<CashAdvance>;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function CashAdvanceSheet({ driverId, target, isOpen, onClose }: CashAdvanceSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { runUndoableCommand } = useCommand();
+  const { id, existing, initialTransfer } = target;
+
+  function saveCashAdvance(transfer: Transfer, changes: Partial<Transfer>): void {
+    runUndoableCommand(t('settlements.cashAdvance.saved'), (session) =>
+      existing
+        ? updateRecord(session, 'cashAdvance', id, changes)
+        : saveRecord(session, 'cashAdvance', { ...transfer, id, driverId }),
+    );
+    onClose();
+  }
+
+  function deleteCashAdvance(): void {
+    runUndoableCommand(t('settlements.cashAdvance.deleted'), (session) => deleteRecord(session, 'cashAdvance', id));
+    onClose();
+  }
+
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} title={t(`settlements.cashAdvance.${existing ? 'edit' : 'add'}`)}>
+      <TransferForm
+        key={id}
+        initialTransfer={initialTransfer}
+        onSave={saveCashAdvance}
+        onDelete={existing && deleteCashAdvance}
+      />
+    </Sheet>
+  );
+}
