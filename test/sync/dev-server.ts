@@ -1,6 +1,7 @@
 import { type ChildProcess, spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { DEFAULT_DATABASE_URL, replaceDatabaseName, runMaintenanceQuery } from '../../server/dev/database';
@@ -51,6 +52,8 @@ export class DevServer {
     await this.stop();
     await this.runQuery(`drop database if exists ${this.databaseName} with (force)`);
     await this.runQuery(`drop database if exists ${this.databaseName}_backup`);
+    // The dev entry stores the demo accounts' receipts here.
+    await rm(path.join(SERVER_DIRECTORY, '.data/media', this.databaseName), { recursive: true, force: true });
   }
 
   private async stop(): Promise<void> {

@@ -14,7 +14,7 @@ const STATUS_ORDER: TripStatus[] = ['planned', 'active', 'cancelled', 'finished'
 
 export type TripData = DataByType['trip'] & Pick<Trip, 'planUpdatedAt' | 'lifecycleUpdatedAt'>;
 
-export function hasNewerLifecycle(pending: TripData, stored: Trip): boolean {
+function hasNewerLifecycle(pending: TripData, stored: Trip): boolean {
   const statusDifference = STATUS_ORDER.indexOf(pending.status) - STATUS_ORDER.indexOf(stored.status);
   return statusDifference === 0 ? pending.lifecycleUpdatedAt > stored.lifecycleUpdatedAt : statusDifference > 0;
 }
