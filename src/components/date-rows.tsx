@@ -10,6 +10,8 @@ interface DateRowProps {
   label: string;
   value: string | null;
   onChange: (value: string) => void;
+  /** "Choose" by default. */
+  placeholder?: string;
   error?: string;
 }
 
@@ -18,7 +20,7 @@ interface PickerRowProps extends DateRowProps {
   text: string | null;
 }
 
-function PickerRow({ mode, label, value, text, onChange, error }: PickerRowProps): ReactElement {
+function PickerRow({ mode, label, value, text, onChange, placeholder, error }: PickerRowProps): ReactElement {
   const { t } = useTranslation();
   const [initialDate, setInitialDate] = useState<Date | null>(null);
 
@@ -33,7 +35,7 @@ function PickerRow({ mode, label, value, text, onChange, error }: PickerRowProps
         icon={Calendar}
         label={label}
         value={text}
-        placeholder={t('common.choose')}
+        placeholder={placeholder ?? t('common.choose')}
         error={error}
         onPress={() => setInitialDate(new Date(value ?? Date.now()))}
       />

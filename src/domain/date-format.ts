@@ -1,4 +1,5 @@
 import { format } from 'date-fns/format';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { enUS } from 'date-fns/locale/en-US';
 import { ptBR } from 'date-fns/locale/pt-BR';
 import { parseISO } from 'date-fns/parseISO';
@@ -73,4 +74,10 @@ export function formatPeriod({ startDate, endDate, monthKey }: Period, language:
   const year = startDate.slice(0, 4);
   const isCalendarYear = startDate === `${year}-01-01` && endDate === `${year}-12-31`;
   return isCalendarYear ? year : formatDayRange(startDate, endDate, language, todayKey);
+}
+
+/** "há 5 minutos" or "5 minutes ago"; null under a minute, and for a `timestamp` from a clock that runs ahead. */
+export function formatAge(timestamp: string, now: string, language: Language): string | null {
+  if (Date.parse(now) - Date.parse(timestamp) < 60_000) return null;
+  return formatDistanceStrict(timestamp, now, { addSuffix: true, roundingMethod: 'floor', locale: LOCALES[language] });
 }

@@ -70,3 +70,8 @@ export function estimateFreight(input: FreightEstimateInput): FreightEstimate | 
 export function calculateFreightByWeightCents(cargoTonnes: number, ratePerTonneCents: number): number {
   return Math.round((Math.round(cargoTonnes * 1000) * ratePerTonneCents) / 1000);
 }
+
+/** Rounded up, so that a freight at this rate covers `costCents`. */
+export function calculateBreakEvenRateCents(costCents: number, cargoTonnes: number): number {
+  return Math.ceil(costCents / cargoTonnes);
+}

@@ -21,7 +21,7 @@ export function formatTripDistance(t: TFunction, trip: Trip, language: Language)
     return t('trips.progress.kmOfRoute', { drivenKm, routeKm: formatKm(trip.routeKm, language) });
   }
   const km = getTripKm(trip);
-  if (km === 0) return t('trips.card.noRoute');
+  if (km === 0 && trip.routeGeometry === null) return t('trips.card.noRoute');
   const isEstimate = trip.drivenKm === 0 && trip.routeSource === 'estimate';
   return (isEstimate ? '~' : '') + formatKm(km, language);
 }

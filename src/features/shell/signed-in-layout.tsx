@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useAccount } from '@/data/hooks/use-session';
 
 /** Routes that a driver cannot open, by a deep link either. */
-const OWNER_ROUTES: string[] = ['receivables'];
+const OWNER_ROUTES: string[] = ['trips/new', 'trips/[id]/edit', 'receivables'];
 
 /**
  * Forms rise from the bottom like a modal, but stay cards of this stack: iOS draws a native modal above the root view,

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/not-found-screen';
+export { TripsScreen as default } from '@/features/trips/trips-screen';
