@@ -1,4 +1,5 @@
 import { type BrowserContext, test as base, expect, type Page } from '@playwright/test';
+import type { RecordsByType, RecordType } from '@/domain/records';
 import { callApi, type TestUser } from './test-users';
 
 /** Chromium's own report of a request that a flow refuses or cuts off on purpose. */
@@ -55,4 +56,19 @@ export async function openApp(page: Page, user: TestUser, path = '/') {
     { token: user.token, session },
   );
   await page.goto(path);
+}
+
+/** Restarts the open app with `records` in its outbox, unchecked, as if they had been saved without signal. */
+export async function queueChanges(page: Page, records: { [Type in RecordType]?: RecordsByType[Type][] }) {
+  const updatedAt = new Date().toISOString();
+  const changes = Object.entries(records).flatMap(([type, items]) =>
+    items.map((data) => ({ type, id: data.id, updatedAt, data })),
+  );
+  await page.evaluate((changes) => {
+    const userId = JSON.parse(localStorage.getItem('device\\session')!).account.user.id;
+    for (const change of changes) {
+      localStorage.setItem(`${userId}.outbox\\${change.type}/${change.id}`, JSON.stringify(change));
+    }
+  }, changes);
+  await page.reload();
 }

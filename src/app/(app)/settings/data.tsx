@@ -1,0 +1,1 @@
+export { KeptDataScreen as default } from '@/features/settings/kept-data-screen';

@@ -1,0 +1,1 @@
+export { PasswordEditScreen as default } from '@/features/settings/password-edit-screen';

@@ -1,0 +1,77 @@
+import { type ReactElement, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
+import * as z from 'zod/mini';
+import { hasApiErrorCode } from '@/api/api-error';
+import { PasswordField } from '@/components/account/credential-fields';
+import { createCurrentPasswordSchema, createNewPasswordSchema } from '@/components/account/credential-schemas';
+import { RequestErrorBanner } from '@/components/account/request-error-banner';
+import { useRequest } from '@/components/account/use-request';
+import { useAppForm, useFormBehavior, useSchemaContext } from '@/components/form/use-app-form';
+import { useLeaveGuard } from '@/components/form/use-leave-guard';
+import { Button } from '@/components/ui/button';
+import { Screen } from '@/components/ui/screen';
+import { StackHeader } from '@/components/ui/screen-header';
+import { showSnackbar } from '@/components/ui/snackbar';
+import { Text } from '@/components/ui/text';
+import { useAccount, useSessionController } from '@/data/hooks/use-session';
+
+export function PasswordEditScreen(): ReactElement {
+  const { t } = useTranslation();
+  const context = useSchemaContext();
+  // Fixed at opening, so that the form does not gain a field while it closes.
+  const [hasPassword] = useState(useAccount().user.hasPassword);
+  const newPasswordRef = useRef<TextInput>(null);
+  const request = useRequest(useSessionController().updateAccount, (): void => {
+    leaveForm();
+    showSnackbar({ message: t('settings.password.saved') });
+  });
+  const form = useAppForm({
+    ...useFormBehavior(),
+    defaultValues: { currentPassword: '', password: '' },
+    validators: {
+      onDynamic: z.object({
+        currentPassword: hasPassword ? createCurrentPasswordSchema(context) : z.string(),
+        password: createNewPasswordSchema(context),
+      }),
+    },
+    onSubmit: ({ value }) => request.send(value),
+  });
+  const leaveForm = useLeaveGuard(form);
+  const submitForm = (): void => void form.handleSubmit();
+  const errorMessage = hasApiErrorCode(request.error, 'invalid_credentials') ? t('settings.password.wrong') : undefined;
+
+  return (
+    <Screen
+      header={<StackHeader isForm title={t(hasPassword ? 'settings.password.change' : 'settings.password.create')} />}
+      footer={
+        <>
+          <RequestErrorBanner error={request.error} message={errorMessage} onRetry={submitForm} />
+          <Button label={t('common.save')} isLoading={request.isPending} onPress={submitForm} />
+        </>
+      }
+    >
+      {hasPassword && (
+        <form.AppField name="currentPassword">
+          {() => (
+            <PasswordField
+              label={t('settings.password.current')}
+              hint={t('settings.password.forgotHint')}
+              enterKeyHint="next"
+              submitBehavior="submit"
+              onSubmitEditing={() => newPasswordRef.current?.focus()}
+            />
+          )}
+        </form.AppField>
+      )}
+      <form.AppField name="password">
+        {() => (
+          <PasswordField ref={newPasswordRef} isNew label={t('auth.fields.newPassword')} onSubmitEditing={submitForm} />
+        )}
+      </form.AppField>
+      <Text tone="muted" className="px-1">
+        {t('settings.password.effect')}
+      </Text>
+    </Screen>
+  );
+}
