@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useRecord } from '@/data/hooks/use-records';
-import { useEntryReceiptCount } from '@/data/media/use-media';
+import { useEntryReceiptCount, useHasUnsentReceipt } from '@/data/media/use-media';
 import { formatTime } from '@/domain/date-format';
 import { getSignedAmountCents } from '@/domain/money';
 import type { Entry } from '@/domain/records';
@@ -23,11 +23,12 @@ import { useDates } from './use-dates';
 function ReceiptMark({ entryId }: { entryId: string }): ReactElement | null {
   const { t } = useTranslation();
   const receiptCount = useEntryReceiptCount(entryId);
+  const tone = useHasUnsentReceipt(entryId) ? 'warning' : 'muted';
   if (receiptCount === 0) return null;
   return (
     <View aria-label={t('common.receiptCount', { count: receiptCount })} className="flex-row items-center gap-0.5">
-      <Icon icon={Paperclip} color="muted" size={14} />
-      <Text variant="secondary" tone="muted">
+      <Icon icon={Paperclip} color={tone} size={14} />
+      <Text variant="secondary" tone={tone}>
         {receiptCount}
       </Text>
     </View>

@@ -25,6 +25,11 @@ export function useEntryReceiptCount(entryId: string): number {
   return useReceiptCount((session) => listEntryReceipts(session, entryId).length);
 }
 
+export function useHasUnsentReceipt(entryId: string): boolean {
+  const isUnsent = ({ uploadState }: Receipt): boolean => uploadState !== 'uploaded';
+  return useReceiptCount((session) => listEntryReceipts(session, entryId).filter(isUnsent).length) > 0;
+}
+
 /** For the sign-out warning, beside the sync status's `pendingCount`. */
 export function useUnsentReceiptCount(): number {
   return useReceiptCount(countUnsentReceipts);

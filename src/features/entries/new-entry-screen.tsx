@@ -2,14 +2,17 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecords } from '@/data/hooks/use-records';
+import { DraftEntryForm } from './components/draft-entry-form';
 import { FirstLoadScreen } from './components/first-load-screen';
 import { ManualEntryForm } from './components/manual-entry-form';
 
 export function NewEntryScreen(): ReactElement {
   const { t } = useTranslation();
-  const { tripId } = useLocalSearchParams<{ tripId?: string }>();
+  const { tripId, messageId, draftIndex } =
+    useLocalSearchParams<Partial<Record<'tripId' | 'messageId' | 'draftIndex', string>>>();
   const hasCategories = useRecords('category').length > 0;
 
   if (!hasCategories) return <FirstLoadScreen title={t('entries.newTitle')} />;
+  if (messageId) return <DraftEntryForm draftKey={{ messageId, draftIndex: Number(draftIndex ?? 0) }} />;
   return <ManualEntryForm tripId={tripId} />;
 }

@@ -6,6 +6,7 @@ import { useCommand } from '@/components/use-command';
 import { findPaymentProposal } from '@/data/commands/payment-commands';
 import { useUserSession } from '@/data/hooks/use-session';
 import { type ReceiptChanges, saveWithReceipts } from '@/data/media/receipt-changes';
+import type { Receipt } from '@/data/media/receipts';
 import type { PaymentProposal } from '@/domain/payment-matching';
 import type { PaymentType } from '@/domain/records';
 import type { EntryFields } from './entry-values';
@@ -13,11 +14,13 @@ import type { EntryFields } from './entry-values';
 /** Where a form's result goes: a new entry, an existing one, or an assistant's draft. */
 export interface EntryTarget {
   entryId: string;
-  saveEntry(fields: EntryFields): { undo(): unknown };
+  saveEntry(fields: EntryFields, receipts: ReceiptChanges): { undo(): unknown };
   /** Omitted where the entry cannot become a payment of a trip's freight. */
   savePayment?(fields: EntryFields, proposal: PaymentProposal): { undo(): unknown };
   /** What a draft's message called the money. */
   paymentType?: PaymentType;
+  /** A draft's photo or PDF, which `saveEntry` attaches unless the user removed it. */
+  draftReceipt?: Receipt;
 }
 
 interface Submission {
@@ -59,7 +62,7 @@ export function useEntrySubmit(target: EntryTarget, onSaved: () => void): EntryS
 
   function saveEntry({ fields, receipts }: Submission): Promise<void> {
     return runSave(t('entries.saved'), () =>
-      saveWithReceipts(session, target.entryId, receipts, () => target.saveEntry(fields)),
+      saveWithReceipts(session, target.entryId, receipts, () => target.saveEntry(fields, receipts)),
     );
   }
 

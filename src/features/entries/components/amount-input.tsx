@@ -55,18 +55,20 @@ export function AmountInput({ autoFocus }: { autoFocus: boolean }): ReactElement
           >
             {text || '0'}
           </Text>
-          <BareInput
-            ref={inputRef}
-            aria-label={t('entries.amount')}
-            autoFocus={autoFocus}
-            inputMode="decimal"
-            placeholder="0"
-            maxLength={MAX_TEXT_LENGTH}
-            value={text}
-            onChangeText={field.handleChange}
-            onBlur={normalizeText}
-            className={cx('absolute top-0 left-0 h-full w-72', typeClassName)}
-          />
+          <View className="absolute inset-y-0 -right-10 left-0">
+            <BareInput
+              ref={inputRef}
+              aria-label={t('entries.amount')}
+              autoFocus={autoFocus}
+              inputMode="decimal"
+              placeholder="0"
+              maxLength={MAX_TEXT_LENGTH}
+              value={text}
+              onChangeText={field.handleChange}
+              onBlur={normalizeText}
+              className={cx('flex-1', typeClassName)}
+            />
+          </View>
         </View>
         <Text aria-hidden variant="title" tone="muted" className="font-medium">
           {getImpliedCents(text, language)}

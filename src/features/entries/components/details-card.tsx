@@ -1,4 +1,3 @@
-import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Route from 'lucide-react-native/icons/route';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +11,7 @@ import { ListCard } from '@/components/ui/card';
 import { DetailRow } from '@/components/ui/detail-row';
 import { useRecord } from '@/data/hooks/use-records';
 import { ENTRY_FORM_OPTIONS } from '../entry-values';
-import { InputRow } from './input-row';
+import { NoteRow } from './note-row';
 import { PlaceRow } from './place-row';
 
 function TripRow({
@@ -62,17 +61,7 @@ export const DetailsCard = withForm({
         <form.AppField name="place">
           {(field) => <PlaceRow value={field.state.value} currentPlace={currentPlace} onChange={field.handleChange} />}
         </form.AppField>
-        <form.AppField name="note">
-          {(field) => (
-            <InputRow
-              icon={PencilLine}
-              label={t('entries.note')}
-              multiline
-              submitBehavior="blurAndSubmit"
-              rows={field.state.value.length > 20 ? 3 : 1}
-            />
-          )}
-        </form.AppField>
+        <form.AppField name="note">{() => <NoteRow />}</form.AppField>
       </ListCard>
     );
   },

@@ -85,7 +85,9 @@ export function EntryForm({ title, initialValues, target, notices, onDelete }: E
           {(field) => <PayerCard tripId={tripId} value={field.state.value} onChange={field.handleChange} />}
         </form.AppField>
       )}
-      <form.AppField name="receipts">{() => <ReceiptsField entryId={target.entryId} />}</form.AppField>
+      <form.AppField name="receipts">
+        {() => <ReceiptsField entryId={target.entryId} draftReceipt={target.draftReceipt} />}
+      </form.AppField>
       <PaymentQuestionSheet {...paymentQuestion} />
     </Screen>
   );

@@ -107,13 +107,21 @@ export function PickedFileRow({ file, onRemove }: { file: TemporaryFile; onRemov
   );
 }
 
-export function ReceiptRow({ receipt, onRemove }: { receipt: Receipt; onRemove?: () => void }): ReactElement {
+interface ReceiptRowProps {
+  receipt: Receipt;
+  /** The file is on the phone, and is attached at Save. */
+  isUnsaved?: boolean;
+  onRemove?: () => void;
+}
+
+export function ReceiptRow({ receipt, isUnsaved = false, onRemove }: ReceiptRowProps): ReactElement {
   const { t } = useTranslation();
   const { runCommand } = useCommand();
   const { data: uri, error, isFetching, refetch } = useFileUri(receipt.source);
   const { id, mime, uploadState, errorCode } = receipt;
   const rowProps = { isPdf: mime === 'application/pdf', uri, isLoading: isFetching && !uri, onRemove };
 
+  if (isUnsaved) return <Row {...rowProps} status={t('entries.receipts.unsaved')} tone="muted" />;
   if (errorCode !== null) {
     const status = `${t('entries.receipts.failed')} ${t(`errors.${errorCode}`, '')}`;
     return (

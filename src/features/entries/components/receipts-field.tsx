@@ -9,25 +9,37 @@ import { LIMITS } from '@/api/generated/limits';
 import { describeError } from '@/components/describe-error';
 import { useFieldContext } from '@/components/form/form-context';
 import { capturePhoto } from '@/components/media/capture-photo';
+import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
-import { Chip } from '@/components/ui/chip';
 import { showSnackbar } from '@/components/ui/snackbar';
 import { Text } from '@/components/ui/text';
 import { checkFileSize } from '@/data/media/media-files';
 import type { ReceiptChanges } from '@/data/media/receipt-changes';
+import type { Receipt } from '@/data/media/receipts';
 import { useEntryReceipts } from '@/data/media/use-media';
 import type { TemporaryFile } from '@/services/file-storage';
 import { useServices } from '@/services/services';
 import { PickedFileRow, ReceiptRow } from './receipt-row';
 
-/** `draftReceipt` is the file that confirming an assistant's draft will attach. */
-export function ReceiptsField({ entryId }: { entryId: string }): ReactElement {
+interface ReceiptsFieldProps {
+  entryId: string;
+  /** The file that confirming an assistant's draft will attach. */
+  draftReceipt: Receipt | undefined;
+}
+
+export function ReceiptsField({ entryId, draftReceipt }: ReceiptsFieldProps): ReactElement {
   const { t } = useTranslation();
   const { mediaPicker } = useServices();
   const field = useFieldContext<ReceiptChanges>();
   const { addedFiles, removedIds } = field.state.value;
-  const receipts = useEntryReceipts(entryId).filter(({ id }) => !removedIds.includes(id));
+  const savedReceipts = useEntryReceipts(entryId);
+  const receipts = (draftReceipt ? [draftReceipt] : savedReceipts).filter(({ id }) => !removedIds.includes(id));
   const count = receipts.length + addedFiles.length;
+  const sources = [
+    { icon: Camera, label: t('entries.receipts.camera'), pickFile: () => capturePhoto('receipt') },
+    { icon: Images, label: t('entries.receipts.gallery'), pickFile: () => mediaPicker.pickPhoto() },
+    { icon: FileText, label: 'PDF', pickFile: () => mediaPicker.pickPdf() },
+  ];
 
   async function addFile(pickFile: () => Promise<TemporaryFile | null>): Promise<void> {
     if (count >= LIMITS.maxAttachmentsPerEntry) return showSnackbar({ message: t('errors.too_many_receipts') });
@@ -57,6 +69,7 @@ export function ReceiptsField({ entryId }: { entryId: string }): ReactElement {
             <ReceiptRow
               key={receipt.id}
               receipt={receipt}
+              isUnsaved={receipt === draftReceipt}
               onRemove={() => field.handleChange({ addedFiles, removedIds: [...removedIds, receipt.id] })}
             />
           ))}
@@ -75,17 +88,17 @@ export function ReceiptsField({ entryId }: { entryId: string }): ReactElement {
         </ListCard>
       )}
       <View className="flex-row flex-wrap gap-2">
-        <Chip
-          icon={Camera}
-          label={t('entries.receipts.camera')}
-          onPress={() => addFile(() => capturePhoto('receipt'))}
-        />
-        <Chip
-          icon={Images}
-          label={t('entries.receipts.gallery')}
-          onPress={() => addFile(() => mediaPicker.pickPhoto())}
-        />
-        <Chip icon={FileText} label="PDF" onPress={() => addFile(() => mediaPicker.pickPdf())} />
+        {sources.map(({ icon, label, pickFile }) => (
+          <Button
+            key={label}
+            variant="surface"
+            size="medium"
+            className="grow px-2"
+            icon={icon}
+            label={label}
+            onPress={() => addFile(pickFile)}
+          />
+        ))}
       </View>
     </View>
   );

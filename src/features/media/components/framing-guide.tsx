@@ -22,7 +22,7 @@ export function FramingGuide({ subject }: { subject: CaptureSubject }): ReactEle
   return (
     <View aria-hidden className="absolute inset-0" onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)}>
       <View className="flex-1 bg-background opacity-60" />
-      <View className="flex-row">
+      <View className="z-10 flex-row">
         <View className="flex-1 bg-background opacity-60" />
         <View className="z-10" style={{ width, height: width / aspectRatio }}>
           <View className="absolute -inset-1">
