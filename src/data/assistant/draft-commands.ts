@@ -24,6 +24,12 @@ function requireAmountCents(amountCents: number | null): number {
   return amountCents;
 }
 
+/** So that fuel without a trip still counts in the truck's km per litre. */
+function findOnlyTruckId({ records }: UserSession): string | null {
+  const [truck, ...otherTrucks] = records.listRecords('truck').filter(({ archived }) => !archived);
+  return truck && otherTrucks.length === 0 ? truck.id : null;
+}
+
 function storeDraft(session: UserSession, { messageId, draftIndex }: DraftKey, draft: MessageDraft): void {
   const messages = getMessageStore(session);
   const drafts = [...(messages.get(messageId)?.drafts ?? [])];
@@ -70,7 +76,7 @@ export function confirmDraft(
   const isFuel = (edits.categoryId ?? categoryId) === 'fuel';
   const fields = {
     ...{ kind, categoryId, occurredAt, placeName, lat, lng, tripId, note, receiptKey },
-    ...(isFuel && { liters, odometerKm, fullTank }),
+    ...(isFuel && { liters, odometerKm, fullTank, truckId: tripId === null ? findOnlyTruckId(session) : null }),
     ...edits,
     amountCents: requireAmountCents(edits.amountCents ?? draft.amountCents),
   };

@@ -25,6 +25,8 @@ export interface MessageDraft extends Draft {
 /** What the user sent, with the assistant's reply. */
 export interface AssistantMessage {
   id: string;
+  /** The order of the conversation, which holds when the phone's clock is corrected. */
+  sequenceNumber: number;
   content: MessageContent;
   language: Language;
   sentAt: string;
@@ -50,7 +52,7 @@ export function getMessageFileId({ content }: AssistantMessage): string | null {
 }
 
 export function sortMessagesOldestFirst(messages: Iterable<AssistantMessage>): AssistantMessage[] {
-  return [...messages].sort((first, second) => Date.parse(first.sentAt) - Date.parse(second.sentAt));
+  return [...messages].sort((first, second) => first.sequenceNumber - second.sequenceNumber);
 }
 
 export function createOpenDraft(draft: Draft): MessageDraft {

@@ -38,10 +38,10 @@ export function sendMessage(session: UserSession, content: MessageContent, optio
   const messages = getMessageStore(session);
   const message: AssistantMessage = {
     id: session.createId(),
+    sequenceNumber: (sortMessagesOldestFirst(messages.list()).at(-1)?.sequenceNumber ?? 0) + 1,
     content,
     language: options.language,
-    // Later than the previous message, so that the conversation keeps its order when the clock is corrected.
-    sentAt: session.clock.createStamp(sortMessagesOldestFirst(messages.list()).at(-1)?.sentAt),
+    sentAt: session.clock.getTimestamp(),
     location: null,
     status: 'queued',
     errorCode: null,

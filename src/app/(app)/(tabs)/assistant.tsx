@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/not-found-screen';
+export { AssistantScreen as default } from '@/features/assistant/assistant-screen';

@@ -1,0 +1,117 @@
+import { useFocusEffect } from 'expo-router';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Info from 'lucide-react-native/icons/info';
+import Mic from 'lucide-react-native/icons/mic';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { type ReactElement, type Ref, useCallback, useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, type TextInput, View } from 'react-native';
+import { LIMITS } from '@/api/generated/limits';
+import { HoldToRecord } from '@/components/assistant/hold-to-record';
+import { RecordingMeter } from '@/components/assistant/recording-meter';
+import { useSendMessage } from '@/components/assistant/use-send-message';
+import { useVoiceRecorder } from '@/components/assistant/use-voice-recorder';
+import { Banner } from '@/components/ui/banner';
+import { IconButton } from '@/components/ui/icon-button';
+import { MessageField } from './message-field';
+import { useNotice } from './use-notice';
+import { stopPlayback } from './use-playback';
+
+export interface ComposerHandle {
+  fillText(text: string): void;
+}
+
+export function Composer({ ref }: { ref: Ref<ComposerHandle> }): ReactElement {
+  const { t } = useTranslation();
+  const inputRef = useRef<TextInput>(null);
+  const [text, setText] = useState('');
+  const { notice, showNotice } = useNotice();
+  const { sendText, sendPhoto, sendPdf, sendVoice } = useSendMessage(showNotice);
+  const { recorder, mode, permissionSheet } = useVoiceRecorder({ onRecorded: sendVoice, onNotice: showNotice });
+  const trimmedText = text.trim();
+
+  useImperativeHandle(ref, () => ({
+    fillText(exampleText) {
+      setText(exampleText);
+      inputRef.current?.focus();
+    },
+  }));
+
+  useEffect(() => {
+    if (mode) stopPlayback();
+  }, [mode]);
+
+  useFocusEffect(
+    useCallback(
+      () => () => {
+        stopPlayback();
+        void recorder.finish();
+      },
+      [recorder],
+    ),
+  );
+
+  async function submitText(): Promise<void> {
+    if (trimmedText === '') return;
+    const max = LIMITS.maxMessageLength;
+    if (trimmedText.length > max) return showNotice(t('assistant.composer.tooLong', { max }));
+    if (!(await sendText(trimmedText))) return;
+    setText('');
+    // The draft card needs the keyboard's room.
+    Keyboard.dismiss();
+  }
+
+  return (
+    <View className="gap-2 px-4 pt-1 pb-3">
+      {notice !== null && !mode && <Banner icon={Info} tone="accent" message={notice} />}
+      <View className="flex-row items-end gap-2">
+        {mode ? (
+          <View className="min-h-14 flex-1 flex-row items-center rounded-sheet bg-card py-1 pr-5 pl-1">
+            {mode === 'tap' ? (
+              <IconButton
+                variant="plain"
+                color="negative"
+                icon={Trash}
+                label={t('assistant.voice.cancel')}
+                onPress={() => void recorder.cancel()}
+              />
+            ) : (
+              <View className="w-4" />
+            )}
+            <RecordingMeter recorder={recorder} />
+          </View>
+        ) : (
+          <MessageField
+            inputRef={inputRef}
+            text={text}
+            onChangeText={setText}
+            onSubmit={() => void submitText()}
+            onPickPdf={() => void sendPdf()}
+            onTakePhoto={() => void sendPhoto()}
+          />
+        )}
+        {trimmedText !== '' && !mode ? (
+          <IconButton
+            variant="primary"
+            size="large"
+            icon={ArrowUp}
+            label={t('assistant.composer.send')}
+            onPress={() => void submitText()}
+          />
+        ) : (
+          <HoldToRecord recorder={recorder} testId="record-message">
+            <IconButton
+              variant="primary"
+              size="large"
+              icon={mode === 'tap' ? ArrowUp : Mic}
+              label={t(mode ? 'assistant.voice.send' : 'assistant.voice.record')}
+              accessibilityHint={mode ? undefined : t('assistant.voice.recordHint')}
+              onPress={() => (mode ? void recorder.finish() : recorder.start('tap'))}
+            />
+          </HoldToRecord>
+        )}
+      </View>
+      {permissionSheet}
+    </View>
+  );
+}
