@@ -25,3 +25,9 @@ it("groups entries by the account's days, newest first, with net totals", () => 
     { dayKey: '2027-01-31', totalCents: 400, entries: [{ id: 'fuel' }, { id: 'freight' }] },
   ]);
 });
+
+it('completes the day in which the entry limit falls', () => {
+  const olderEntry = buildEntry({ occurredAt: '2027-01-30T12:00:00.000Z' });
+  const groups = groupEntriesByDay(sortNewestFirst([...entries, olderEntry]), TIME_ZONE, 2);
+  expect(groups.map(({ totalCents }) => totalCents)).toEqual([-20, 400]);
+});

@@ -19,7 +19,11 @@ export interface DayGroup {
   entries: Entry[];
 }
 
-export function filterEntries(entries: readonly Entry[], { tripId, categoryId, kind, period }: EntryFilters): Entry[] {
+export function filterEntries(
+  entries: readonly Entry[],
+  { tripId, categoryId, kind, period }: EntryFilters,
+): readonly Entry[] {
+  if (!tripId && !categoryId && !kind && !period) return entries;
   return entries.filter(
     (entry) =>
       (!tripId || entry.tripId === tripId) &&
@@ -29,11 +33,15 @@ export function filterEntries(entries: readonly Entry[], { tripId, categoryId, k
   );
 }
 
-/** `sortedEntries` are newest first. */
-export function groupEntriesByDay(sortedEntries: readonly Entry[], timeZone: string): DayGroup[] {
+/** `sortedEntries` are newest first. Stops after the day that reaches `entryLimit`, so every day's total is whole. */
+export function groupEntriesByDay(
+  sortedEntries: readonly Entry[],
+  timeZone: string,
+  entryLimit = Infinity,
+): DayGroup[] {
   const groups: DayGroup[] = [];
   let startIndex = 0;
-  for (let entry = sortedEntries[0]; entry; entry = sortedEntries[startIndex]) {
+  for (let entry = sortedEntries[0]; entry && startIndex < entryLimit; entry = sortedEntries[startIndex]) {
     const dayKey = getDayKey(entry.occurredAt, timeZone);
     const dayStart = createTimestamp(dayKey, '00:00', timeZone);
     // The lower limit ends the loop even for a list that is out of order.

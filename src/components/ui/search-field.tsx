@@ -21,6 +21,7 @@ interface SearchFieldProps {
   onChangeText: (text: string) => void;
   placeholder: string;
   autoFocus?: boolean;
+  onFocus?: () => void;
   className?: string;
 }
 
