@@ -1,5 +1,5 @@
 import { buildActiveTrip, buildFinishedTrip, buildPayment, buildTrip } from '@test/record-builders';
-import { calculateReceivables, calculateTripBalance, isOverdue } from './payments';
+import { calculateReceivables, calculateTripBalance, isOverdue, listAdvanceOptions } from './payments';
 
 const TODAY_KEY = '2027-01-11';
 
@@ -9,6 +9,14 @@ describe('trip balance', () => {
   it('leaves R$ 3,000 outstanding after an advance of R$ 7,000 on R$ 10,000', () => {
     const payments = [buildPayment({ amountCents: 700_000 }), buildPayment({ tripId: 'trip-2' })];
     expect(calculateTripBalance(trip, payments)).toMatchObject({ outstandingCents: 300_000, receivedFraction: 0.7 });
+  });
+
+  it.each([
+    [0, [700_000, 800_000]],
+    [700_000, []],
+  ])('after %i cents received, offers advances of %j', (amountCents, expectedAmounts) => {
+    const options = listAdvanceOptions(calculateTripBalance(trip, [buildPayment({ amountCents })]));
+    expect(options.map((option) => option.amountCents)).toEqual(expectedAmounts);
   });
 
   it('reports an excess as overpaid', () => {

@@ -1,4 +1,10 @@
-import { createCustomPeriod, createMonthPeriod, getPreviousPeriod, isInPeriod } from './periods';
+import {
+  createCustomPeriod,
+  createMonthPeriod,
+  getPreviousMonthToDate,
+  getPreviousPeriod,
+  isInPeriod,
+} from './periods';
 
 const TIME_ZONE = 'America/Sao_Paulo';
 
@@ -32,4 +38,11 @@ it('precedes January with December', () => {
 it('precedes a custom period with as many days', () => {
   const previousPeriod = getPreviousPeriod(createCustomPeriod('2027-01-05', '2027-01-10', TIME_ZONE), TIME_ZONE);
   expect(previousPeriod).toMatchObject({ startDate: '2026-12-30', endDate: '2027-01-04' });
+});
+
+it.each([
+  ['2027-01-11', '2026-12-01', '2026-12-11'],
+  ['2027-03-31', '2027-02-01', '2027-02-28'],
+])('compares the month up to %s with %s to %s', (todayKey, startDate, endDate) => {
+  expect(getPreviousMonthToDate(todayKey, 'America/Sao_Paulo')).toMatchObject({ startDate, endDate });
 });

@@ -40,12 +40,14 @@ export function getPreviousPeriod(period: Period, timeZone: string): Period {
   return createCustomPeriod(addDaysToKey(period.startDate, -dayCount), addDaysToKey(period.startDate, -1), timeZone);
 }
 
-/** The previous month up to the day of the month of `todayKey`, to compare with a month that is not over. */
-export function getPreviousMonthToDate(todayKey: string, timeZone: string): Period {
-  const monthKey = addMonthsToKey(todayKey.slice(0, 7), -1);
-  const sameDayKey = `${monthKey}-${todayKey.slice(8)}`;
-  const lastDayKey = getLastDayKey(monthKey);
-  return createCustomPeriod(`${monthKey}-01`, sameDayKey < lastDayKey ? sameDayKey : lastDayKey, timeZone);
+/** The previous period. While `period` is not over, only as many of its days as have passed, today included. */
+export function getComparisonPeriod(period: Period, todayKey: string, timeZone: string): Period {
+  const previousPeriod = getPreviousPeriod(period, timeZone);
+  if (todayKey < period.startDate || todayKey > period.endDate) return previousPeriod;
+  const sameDayKey = addDaysToKey(previousPeriod.startDate, countDaysBetween(period.startDate, todayKey));
+  return sameDayKey < previousPeriod.endDate
+    ? createCustomPeriod(previousPeriod.startDate, sameDayKey, timeZone)
+    : previousPeriod;
 }
 
 export function isInPeriod(timestamp: string | null, period: Period): boolean {

@@ -1,9 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import * as z from 'zod/mini';
+import { parsePeriodParams } from '@/components/periods/period-params';
 import { useDates } from '@/components/use-dates';
-import { createCustomPeriod, createMonthPeriod, type Period } from '@/domain/periods';
-
-const paramsSchema = z.object({ startDate: z.iso.date(), endDate: z.iso.date() });
+import { createMonthPeriod, type Period } from '@/domain/periods';
 
 function setPeriod({ startDate, endDate }: Period): void {
   router.setParams({ startDate, endDate });
@@ -12,9 +10,6 @@ function setPeriod({ startDate, endDate }: Period): void {
 /** Kept in the URL, so that Home and Reopen can choose it. The current month without valid parameters. */
 export function useSettlementPeriod(): [Period, (period: Period) => void] {
   const { timeZone, todayKey } = useDates();
-  const { data: days } = paramsSchema.safeParse(useLocalSearchParams());
-  const period = days
-    ? createCustomPeriod(days.startDate, days.endDate, timeZone)
-    : createMonthPeriod(todayKey.slice(0, 7), timeZone);
-  return [period, setPeriod];
+  const period = parsePeriodParams(useLocalSearchParams(), timeZone);
+  return [period ?? createMonthPeriod(todayKey.slice(0, 7), timeZone), setPeriod];
 }

@@ -7,15 +7,17 @@ import { View } from 'react-native';
 import { SpeakExpenseButton } from '@/components/assistant/speak-expense-button';
 import { useSendReceiptPhoto } from '@/components/assistant/use-send-message';
 import { IconButton } from '@/components/ui/icon-button';
+import { useIsSmallScreen } from '../use-is-small-screen';
 
 export function ActionRow(): ReactElement {
   const { t } = useTranslation();
   const sendReceiptPhoto = useSendReceiptPhoto();
+  const size = useIsSmallScreen() ? 'medium' : 'large';
   return (
-    <View className="z-20 flex-row items-center gap-2">
+    <View className="z-20 flex-row items-center gap-1.5">
       <SpeakExpenseButton />
-      <IconButton size="large" icon={Camera} label={t('home.actions.photo')} onPress={() => void sendReceiptPhoto()} />
-      <IconButton size="large" icon={Plus} label={t('home.actions.add')} onPress={() => router.push('/entries/new')} />
+      <IconButton size={size} icon={Camera} label={t('home.actions.photo')} onPress={() => void sendReceiptPhoto()} />
+      <IconButton size={size} icon={Plus} label={t('home.actions.add')} onPress={() => router.push('/entries/new')} />
     </View>
   );
 }

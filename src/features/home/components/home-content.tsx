@@ -33,6 +33,7 @@ export function HomeContent(): ReactElement {
         <SetupCard steps={steps} isProminent />
         <Button
           variant="plain"
+          className="-my-2"
           size="medium"
           label={t('home.setup.skip')}
           onPress={() => router.push('/entries/new')}

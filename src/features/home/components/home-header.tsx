@@ -13,6 +13,7 @@ import { useAccount } from '@/data/hooks/use-session';
 import { useSyncStatus } from '@/data/hooks/use-sync';
 import type { SyncStatus } from '@/data/sync/sync-status';
 import { getDayPart } from '@/domain/day-part';
+import { useIsSmallScreen } from '../use-is-small-screen';
 
 function describeSyncStatus(t: TFunction, status: SyncStatus): string {
   if (!status.isOnline || status.errorCode !== null) return t('home.sync.offline');
@@ -28,12 +29,11 @@ export function HomeHeader({ isNewAccount }: { isNewAccount: boolean }): ReactEl
   const syncText = useSyncStatus((status) => describeSyncStatus(t, status));
   const [firstName = ''] = name.trim().split(/\s+/);
   const isOwner = role === 'owner';
+  const isSmallScreen = useIsSmallScreen();
 
   return (
     <View className="flex-row items-center gap-3">
-      <View className="hidden min-[360px]:flex">
-        <Avatar name={name} />
-      </View>
+      {!isSmallScreen && <Avatar name={name} />}
       <View className="flex-1">
         <Text role="heading" variant="heading" numberOfLines={1} adjustsFontSizeToFit minimumFontScale={0.8}>
           {t(`home.greeting.${dayPart}`, { name: firstName })}

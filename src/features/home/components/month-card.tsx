@@ -4,6 +4,8 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { HeroAmount } from '@/components/hero-amount';
+import { openHistory } from '@/components/open-history';
+import { ProfitChange } from '@/components/profit-change';
 import { Card } from '@/components/ui/card';
 import { PressableScale } from '@/components/ui/pressable-scale';
 import { StatTile, StatTileRow } from '@/components/ui/stat-tile';
@@ -16,8 +18,6 @@ import { formatMoney } from '@/domain/money';
 import { sumEntries } from '@/domain/period-totals';
 import { createMonthPeriod } from '@/domain/periods';
 import { useLanguage } from '@/i18n/use-language';
-import { openHistory } from '../open-history';
-import { ProfitChange } from './profit-change';
 
 export function MonthCard(): ReactElement {
   const { t } = useTranslation();
@@ -38,7 +38,7 @@ export function MonthCard(): ReactElement {
           <Text variant="secondary" tone="muted" className="flex-1">
             {title}
           </Text>
-          {entries.length > 0 && <ProfitChange profitCents={profitCents} />}
+          {entries.length > 0 && <ProfitChange period={period} profitCents={profitCents} />}
         </View>
         <PressableScale
           aria-label={`${title}: ${formatMoney(profitCents, language)}`}

@@ -10,6 +10,7 @@ import { Card, DividedRows } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { RoadIllustration } from '@/components/ui/road-illustration';
 import { Text } from '@/components/ui/text';
+import { useIsSmallScreen } from '../use-is-small-screen';
 import type { SetupStep } from '../use-setup-steps';
 
 const STEPS = ['truck', 'trip', 'entry'] as const;
@@ -22,10 +23,11 @@ const markerStyles = tv({
 
 function StepRow({ step, isDone, isNext }: { step: SetupStep; isDone: boolean; isNext: boolean }): ReactElement {
   const { t } = useTranslation();
+  const isSmallScreen = useIsSmallScreen();
   const title = t(`home.setup.${step}.title`);
   const description = isDone ? t('home.setup.done') : t(`home.setup.${step}.description`);
   return (
-    <View accessible aria-label={`${title}: ${description}`} className="flex-row items-center gap-3 py-2">
+    <View accessible aria-label={`${title}: ${description}`} className="flex-row items-center gap-3 py-1.5">
       <View className={markerStyles({ isDone, isNext })}>
         {isDone ? (
           <Icon icon={Check} color="positive" size={18} />
@@ -39,9 +41,11 @@ function StepRow({ step, isDone, isNext }: { step: SetupStep; isDone: boolean; i
         <Text variant="label" tone={isDone ? 'muted' : 'foreground'}>
           {title}
         </Text>
-        <Text variant="secondary" tone="muted">
-          {description}
-        </Text>
+        {!isSmallScreen && (
+          <Text variant="secondary" tone="muted">
+            {description}
+          </Text>
+        )}
       </View>
     </View>
   );
@@ -56,13 +60,14 @@ interface SetupCardProps {
 /** Shows nothing once every step is done. */
 export function SetupCard({ steps, isProminent }: SetupCardProps): ReactElement | null {
   const { t } = useTranslation();
+  const isSmallScreen = useIsSmallScreen();
   const nextStep = STEPS.find((step) => !steps[step]);
   if (!nextStep) return null;
 
   return (
     <Card className="gap-2">
-      {isProminent && (
-        <View className="hidden pb-1 min-[360px]:flex">
+      {isProminent && !isSmallScreen && (
+        <View className="mb-1 h-28 justify-end overflow-hidden rounded-tile">
           <RoadIllustration signIcon={Flag} />
         </View>
       )}

@@ -17,7 +17,7 @@ export function ReopenButton({ settlement }: { settlement: Settlement }): ReactE
     const isConfirmed = await requestConfirmation({
       title: t('settlements.reopen.title'),
       message: t('settlements.reopen.message'),
-      confirmLabel: t('settlements.reopen.action'),
+      confirmLabel: t('settlements.reopen.confirm'),
     });
     if (!isConfirmed || !runCommand((session) => reopenSettlement(session, id))) return;
     router.dismissTo({ pathname: '/settlements/[driverId]', params: { driverId, startDate, endDate } });
