@@ -5,11 +5,12 @@ import { useStore } from 'zustand';
 import { LIMITS } from '@/api/generated/limits';
 import { formatDuration } from '@/domain/waveform';
 import { Text } from '../ui/text';
-import { type VoiceRecorder, WAVEFORM_BAR_COUNT } from './voice-recorder';
+import type { VoiceRecorder } from './voice-recorder';
 import { Waveform } from './waveform';
 
 const COUNTDOWN_SECONDS = 15;
-const SILENT_LEVELS = Array.from({ length: WAVEFORM_BAR_COUNT }, () => 0);
+const METER_BAR_COUNT = 20;
+const SILENT_LEVELS = Array.from({ length: METER_BAR_COUNT }, () => 0);
 
 /** The timer, the latest levels and how to end the recording. It fills a row, and has no surface of its own. */
 export function RecordingMeter({ recorder }: { recorder: VoiceRecorder }): ReactElement {
@@ -32,7 +33,7 @@ export function RecordingMeter({ recorder }: { recorder: VoiceRecorder }): React
           {formatDuration(durationMs)}
         </Text>
         <Waveform
-          levels={[...SILENT_LEVELS, ...levels].slice(-WAVEFORM_BAR_COUNT)}
+          levels={[...SILENT_LEVELS, ...levels].slice(-METER_BAR_COUNT)}
           color={isCancelArmed ? 'negative' : 'accent'}
         />
       </View>

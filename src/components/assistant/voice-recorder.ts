@@ -5,7 +5,7 @@ import type { PermissionStatus } from '@/services/permissions';
 import type { Services } from '@/services/services';
 
 const MIN_DURATION_MS = 700;
-export const WAVEFORM_BAR_COUNT = 26;
+const WAVEFORM_BAR_COUNT = 26;
 
 export interface VoiceNote {
   file: VoiceFile;

@@ -15,10 +15,19 @@ export function useUnsentMessageCount(): number {
   return useMessages().filter(({ status }) => status !== 'done').length;
 }
 
-/** As `readDraft`; undefined also without a `key`. The object is new on every render. */
-export function useDraft(key: DraftKey | undefined): DraftView | undefined {
+/** As `readDraft`. The object is new on every render. */
+export function useDraft(key: DraftKey): DraftView | undefined {
   const session = useUserSession();
-  useStore(getMessageStore(session).itemsStore, (messagesById) => key && messagesById.get(key.messageId));
+  useStore(getMessageStore(session).itemsStore, (messagesById) => messagesById.get(key.messageId));
   useStore(session.records.revisionStore);
-  return key && readDraft(session, key);
+  return readDraft(session, key);
+}
+
+export function useIsLastConfirmedDraft({ messageId, draftIndex }: DraftKey): boolean {
+  return useStore(getMessageStore(useUserSession()).itemsStore, (messagesById) => {
+    const closedAtMs = messagesById.get(messageId)?.drafts[draftIndex]?.closedAtMs ?? Infinity;
+    return [...messagesById.values()].every(({ drafts }) =>
+      drafts.every((draft) => draft.status !== 'confirmed' || (draft.closedAtMs ?? 0) <= closedAtMs),
+    );
+  });
 }

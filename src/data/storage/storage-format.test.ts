@@ -5,6 +5,8 @@ import { TEST_TIME } from '@test/signed-in-phone';
 import { createSimulatedPhone } from '@test/simulated-phone';
 // A phone's stores in format 1. Never edit or regenerate it: every later release must open it whole.
 import FORMAT_1_CONTENTS from '@test/storage-format-1.json';
+import { getMessageStore } from '../assistant/message-store';
+import { readDraft } from '../assistant/read-draft';
 
 async function launchPhone(contents: Record<string, Record<string, string>> = FORMAT_1_CONTENTS) {
   const api = createFakeApi();
@@ -62,6 +64,17 @@ it('keeps the pending and the rejected changes', async () => {
     rejectedChanges: [{ id: 'rejected', code: 'invalid' }],
   });
   expect(records.getRecord('trip', 'trip-2')).toMatchObject({ status: 'finished', drivenKm: 600 });
+});
+
+it('keeps an open draft and an unsent message', async () => {
+  const { session } = (await launchPhone()).phone;
+
+  expect(readDraft(session, { messageId: 'answered', draftIndex: 0 })).toMatchObject({
+    state: 'open',
+    recordId: 'answered-0',
+    draft: { amountCents: 62_000, liters: 100, tripId: 'trip-1' },
+  });
+  expect(getMessageStore(session).get('unsent')).toMatchObject({ status: 'queued', content: { text: 'almoço 42' } });
 });
 
 it('refuses the stores of a later format', async () => {

@@ -27,7 +27,7 @@ export function ClosedDraftCard({ draft, isDeleted, undoButton }: ClosedDraftCar
   const amount = draft.amountCents === null ? null : formatMoney(draft.amountCents, language);
   const missingStatus = hasPulled ? t('assistant.saved.deleted') : t('common.loading');
   return (
-    <Card className="mr-6 gap-2 p-3.5">
+    <Card className="gap-2 p-3.5">
       <View accessible className="flex-row items-center gap-3">
         <IconTile icon={getCategoryAppearance(draft.categoryId).icon} color="other" />
         <View className="flex-1">

@@ -12,6 +12,11 @@ import type { Entry, Payment, Trip } from '@/domain/records';
 import { useLanguage } from '@/i18n/use-language';
 import { SavedSummary } from './saved-summary';
 
+interface SavedCardProps {
+  showsFigures: boolean;
+  undoButton: ReactNode;
+}
+
 /** The trip's current figures: its profit, and what the saved record changed. */
 function TripFigures({ trip, isPayment = false }: { trip: Trip; isPayment?: boolean }): ReactElement {
   const { t } = useTranslation();
@@ -34,12 +39,12 @@ function TripFigures({ trip, isPayment = false }: { trip: Trip; isPayment?: bool
   );
 }
 
-export function SavedEntryCard({ entry, undoButton }: { entry: Entry; undoButton: ReactNode }): ReactElement {
+export function SavedEntryCard({ entry, showsFigures, undoButton }: SavedCardProps & { entry: Entry }): ReactElement {
   const { t } = useTranslation();
   const getCategoryName = useCategoryName();
   const trip = useRecord('trip', entry.tripId);
   return (
-    <Card className="mr-6 gap-2.5 p-3.5">
+    <Card className="gap-2.5 p-3.5">
       <SavedSummary
         record={entry}
         categoryId={entry.categoryId}
@@ -47,17 +52,21 @@ export function SavedEntryCard({ entry, undoButton }: { entry: Entry; undoButton
         status={t(trip ? 'assistant.saved.onTrip' : 'assistant.saved.withoutTrip')}
         onPress={() => router.navigate(`/entries/${entry.id}/edit`)}
       />
-      {trip && <TripFigures trip={trip} />}
+      {trip && showsFigures && <TripFigures trip={trip} />}
       {undoButton}
     </Card>
   );
 }
 
-export function SavedPaymentCard({ payment, undoButton }: { payment: Payment; undoButton: ReactNode }): ReactElement {
+export function SavedPaymentCard({
+  payment,
+  showsFigures,
+  undoButton,
+}: SavedCardProps & { payment: Payment }): ReactElement {
   const { t } = useTranslation();
   const trip = useRecord('trip', payment.tripId);
   return (
-    <Card className="mr-6 gap-2.5 p-3.5">
+    <Card className="gap-2.5 p-3.5">
       <SavedSummary
         record={payment}
         categoryId="other-revenue"
@@ -65,7 +74,7 @@ export function SavedPaymentCard({ payment, undoButton }: { payment: Payment; un
         status={t('assistant.saved.payment')}
         onPress={() => router.navigate(`/trips/${payment.tripId}`)}
       />
-      {trip && <TripFigures trip={trip} isPayment />}
+      {trip && showsFigures && <TripFigures trip={trip} isPayment />}
       {undoButton}
     </Card>
   );
