@@ -3,7 +3,17 @@ import type { ReactElement } from 'react';
 import { useAccount } from '@/data/hooks/use-session';
 
 /** Routes that a driver cannot open, by a deep link either. */
-const OWNER_ROUTES: string[] = ['trips/new', 'trips/[id]/edit', 'receivables'];
+const OWNER_ROUTES: string[] = [
+  'registry/trucks/new',
+  'registry/trucks/[id]/edit',
+  'registry/trailers/new',
+  'registry/trailers/[id]/edit',
+  'registry/clients/new',
+  'registry/clients/[id]/edit',
+  'trips/new',
+  'trips/[id]/edit',
+  'receivables',
+];
 
 /**
  * Forms rise from the bottom like a modal, but stay cards of this stack: iOS draws a native modal above the root view,

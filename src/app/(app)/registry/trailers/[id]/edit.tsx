@@ -1,0 +1,1 @@
+export { EditTrailerScreen as default } from '@/features/registry/vehicles/trailer-form-screen';

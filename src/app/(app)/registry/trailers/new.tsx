@@ -1,0 +1,1 @@
+export { NewTrailerScreen as default } from '@/features/registry/vehicles/trailer-form-screen';

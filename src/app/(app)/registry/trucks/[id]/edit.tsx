@@ -1,0 +1,1 @@
+export { EditTruckScreen as default } from '@/features/registry/vehicles/truck-form-screen';

@@ -1,0 +1,1 @@
+export { NewTruckScreen as default } from '@/features/registry/vehicles/truck-form-screen';
