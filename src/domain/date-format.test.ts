@@ -1,5 +1,6 @@
 import { classifyDay } from './calendar';
 import {
+  formatAge,
   formatDay,
   formatDayHeader,
   formatDayRange,
@@ -9,7 +10,7 @@ import {
   formatShortMonthName,
   formatTime,
 } from './date-format';
-import { createMonthPeriod } from './periods';
+import { createCustomPeriod, createMonthPeriod } from './periods';
 
 it.each([
   ['8 jan', 'Jan 8', (language) => formatDay('2027-01-08', language, '2027-01-11')],
@@ -21,6 +22,7 @@ it.each([
   ['Sexta, 8 jan', 'Friday, Jan 8', (language) => formatDayHeader('2027-01-08', language)],
   ['08/01/2027', '2027-01-08', (language) => formatNumericDate('2027-01-08', language)],
   ['jan 2027', 'Jan 2027', (language) => formatPeriod(createMonthPeriod('2027-01', 'UTC'), language)],
+  ['2026', '2026', (language) => formatPeriod(createCustomPeriod('2026-01-01', '2026-12-31', 'UTC'), language)],
   ['março', 'March', (language) => formatMonthName('2027-03', language)],
   ['ago', 'Aug', (language) => formatShortMonthName('2026-08', language)],
 ])('formats "%s" and "%s"', (expectedPortuguese, expectedEnglish, formatIn) => {
@@ -38,4 +40,12 @@ it.each([
   ['2026-12-30', 'other'],
 ])('classifies %s as %s on 1 January', (dayKey, expectedClass) => {
   expect(classifyDay(dayKey, '2027-01-01')).toBe(expectedClass);
+});
+
+it.each([
+  ['2027-01-11T14:48:00.000Z', 'há 12 minutos'],
+  ['2027-01-11T14:59:30.000Z', null],
+  ['2027-01-11T16:00:00.000Z', null],
+])('formats the age of %s as %s', (timestamp, expectedText) => {
+  expect(formatAge(timestamp, '2027-01-11T15:00:00.000Z', 'pt-BR')).toBe(expectedText);
 });

@@ -3,7 +3,7 @@ import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { enUS } from 'date-fns/locale/en-US';
 import { ptBR } from 'date-fns/locale/pt-BR';
 import { parseISO } from 'date-fns/parseISO';
-import type { Period } from './periods';
+import { isCalendarYear, type Period } from './periods';
 import type { Language } from './records';
 import { getLocalDateTime } from './time-zone';
 
@@ -69,11 +69,10 @@ export function formatShortMonthName(monthKey: string, language: Language): stri
 }
 
 /** "jan 2027" for a month, "2026" for a calendar year, otherwise a range of days. */
-export function formatPeriod({ startDate, endDate, monthKey }: Period, language: Language, todayKey?: string): string {
-  if (monthKey) return formatMonth(monthKey, language);
-  const year = startDate.slice(0, 4);
-  const isCalendarYear = startDate === `${year}-01-01` && endDate === `${year}-12-31`;
-  return isCalendarYear ? year : formatDayRange(startDate, endDate, language, todayKey);
+export function formatPeriod(period: Period, language: Language, todayKey?: string): string {
+  if (period.monthKey) return formatMonth(period.monthKey, language);
+  if (isCalendarYear(period)) return period.startDate.slice(0, 4);
+  return formatDayRange(period.startDate, period.endDate, language, todayKey);
 }
 
 /** "há 5 minutos" or "5 minutes ago"; null under a minute, and for a `timestamp` from a clock that runs ahead. */

@@ -5,9 +5,10 @@ import {
   calculateTripFuelEconomy,
   calculateTruckFuelEconomy,
 } from './fuel-economy';
+import { createCustomPeriod } from './periods';
 
 /** One refuelling a day. A reading makes it a full tank. */
-function measureTruck(refuellings) {
+function measureTruck(refuellings, period = undefined) {
   const entries = refuellings.map(([liters, odometerKm = null], index) =>
     buildEntry({
       truckId: 'truck-1',
@@ -17,7 +18,7 @@ function measureTruck(refuellings) {
       occurredAt: `2027-01-0${index + 1}T12:00:00.000Z`,
     }),
   );
-  return calculateTruckFuelEconomy('truck-1', [], entries.reverse());
+  return calculateTruckFuelEconomy('truck-1', [], entries.reverse(), period);
 }
 
 it('gives 2.2 km/L for a full tank, 200 L partial and 300 L full after 1,100 km', () => {
@@ -89,4 +90,25 @@ it('prices 200 L at 6.159 as 123180 cents', () => {
 
 it('gives the price per litre to three decimals', () => {
   expect(calculatePricePerLiter(123_180, 200)).toBe(6.159);
+});
+
+it('counts only the full tanks dated in the period', () => {
+  const period = createCustomPeriod('2027-01-02', '2027-01-03', 'UTC');
+  expect(
+    measureTruck(
+      [
+        [400, 10_000],
+        [500, 11_000],
+        [300, 11_900],
+      ],
+      period,
+    ).kmPerLiter,
+  ).toBe(3);
+});
+
+it("approximates a period with its trips' whole litres, also those dated after it", () => {
+  const trips = [buildFinishedTrip({ drivenKm: 600 })];
+  const entries = [buildEntry({ tripId: 'trip-1', liters: 300, occurredAt: '2027-01-10T12:00:00.000Z' })];
+  const period = createCustomPeriod('2027-01-01', '2027-01-08', 'UTC');
+  expect(calculateTruckFuelEconomy('truck-1', trips, entries, period).kmPerLiter).toBe(2);
 });

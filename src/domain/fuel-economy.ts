@@ -1,6 +1,8 @@
 import { groupBy } from './group-by';
+import { isInPeriod, type Period } from './periods';
 import type { Entry, Trip } from './records';
 import { compareStrings } from './text-folding';
+import { listReportTrips } from './trip-reports';
 import { getTripKm } from './trip-totals';
 
 // Outside this range, an odometer reading was mistyped or a refuelling was not recorded.
@@ -60,10 +62,16 @@ function listTripConsumptions(trips: readonly Trip[], fuelEntries: readonly Entr
   );
 }
 
-function calculateFuelEconomy(trips: readonly Trip[], fuelEntries: readonly Entry[]): FuelEconomy | null {
-  const intervals = listFullTankIntervals(fuelEntries);
+function calculateFuelEconomy(
+  trips: readonly Trip[],
+  fuelEntries: readonly Entry[],
+  period?: Period,
+): FuelEconomy | null {
+  const periodEntries = period ? fuelEntries.filter(({ occurredAt }) => isInPeriod(occurredAt, period)) : fuelEntries;
+  const periodTrips = period ? listReportTrips(trips, period) : trips;
+  const intervals = listFullTankIntervals(periodEntries);
   const isApproximate = intervals.length === 0;
-  const consumptions = isApproximate ? listTripConsumptions(trips, fuelEntries) : intervals;
+  const consumptions = isApproximate ? listTripConsumptions(periodTrips, fuelEntries) : intervals;
   if (consumptions.length === 0) return null;
   const km = consumptions.reduce((sum, consumption) => sum + consumption.km, 0);
   const liters = consumptions.reduce((sum, consumption) => sum + consumption.liters, 0);
@@ -77,16 +85,25 @@ export function calculateTripFuelEconomy(trip: Trip, entries: readonly Entry[]):
   );
 }
 
-/** An entry's truck is its trip's; without a trip, its own `truckId`. */
+/** Narrows the entries once before `calculateTruckFuelEconomy` is called for each truck of a fleet. */
+export function listFuelEntries(entries: readonly Entry[]): Entry[] {
+  return entries.filter((entry) => entry.categoryId === 'fuel');
+}
+
+/**
+ * An entry's truck is its trip's; without a trip, its own `truckId`. With `period`, it counts the full tanks dated in
+ * it or, lacking two of them, the whole trips that started in it.
+ */
 export function calculateTruckFuelEconomy(
   truckId: string,
   trips: readonly Trip[],
   entries: readonly Entry[],
+  period?: Period,
 ): FuelEconomy | null {
   const truckTrips = trips.filter((trip) => trip.truckId === truckId);
   const tripIds = new Set(truckTrips.map((trip) => trip.id));
   const fuelEntries = entries.filter(
     (entry) => entry.categoryId === 'fuel' && (entry.tripId ? tripIds.has(entry.tripId) : entry.truckId === truckId),
   );
-  return calculateFuelEconomy(truckTrips, fuelEntries);
+  return calculateFuelEconomy(truckTrips, fuelEntries, period);
 }

@@ -1,10 +1,4 @@
-import {
-  createCustomPeriod,
-  createMonthPeriod,
-  getPreviousMonthToDate,
-  getPreviousPeriod,
-  isInPeriod,
-} from './periods';
+import { createCustomPeriod, createMonthPeriod, getComparisonPeriod, getPreviousPeriod, isInPeriod } from './periods';
 
 const TIME_ZONE = 'America/Sao_Paulo';
 
@@ -41,8 +35,12 @@ it('precedes a custom period with as many days', () => {
 });
 
 it.each([
-  ['2027-01-11', '2026-12-01', '2026-12-11'],
-  ['2027-03-31', '2027-02-01', '2027-02-28'],
-])('compares the month up to %s with %s to %s', (todayKey, startDate, endDate) => {
-  expect(getPreviousMonthToDate(todayKey, 'America/Sao_Paulo')).toMatchObject({ startDate, endDate });
+  ['2027-01-01', '2027-01-31', '2027-01-11', ['2026-12-01', '2026-12-11']],
+  ['2027-03-01', '2027-03-31', '2027-03-31', ['2027-02-01', '2027-02-28']],
+  ['2027-01-01', '2027-01-31', '2027-02-05', ['2026-12-01', '2026-12-31']],
+  ['2027-01-01', '2027-12-31', '2027-01-11', ['2026-01-01', '2026-01-11']],
+  ['2029-01-01', '2029-12-31', '2030-01-11', ['2028-01-01', '2028-12-31']],
+])('compares %s to %s, on %s, with %j', (startDate, endDate, todayKey, expectedDates) => {
+  const period = getComparisonPeriod(createCustomPeriod(startDate, endDate, TIME_ZONE), todayKey, TIME_ZONE);
+  expect([period.startDate, period.endDate]).toEqual(expectedDates);
 });

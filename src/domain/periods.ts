@@ -33,11 +33,18 @@ export function createMonthPeriod(monthKey: string, timeZone: string): Period {
   return createCustomPeriod(`${monthKey}-01`, getLastDayKey(monthKey), timeZone);
 }
 
-/** The previous month for a month; otherwise as many days, ending on the day before `period`. */
+export function isCalendarYear({ startDate, endDate }: Period): boolean {
+  const year = startDate.slice(0, 4);
+  return startDate === `${year}-01-01` && endDate === `${year}-12-31`;
+}
+
+/** The previous month for a month and year for a year; otherwise as many days, ending on the day before `period`. */
 export function getPreviousPeriod(period: Period, timeZone: string): Period {
   if (period.monthKey) return createMonthPeriod(addMonthsToKey(period.monthKey, -1), timeZone);
+  const endDate = addDaysToKey(period.startDate, -1);
+  if (isCalendarYear(period)) return createCustomPeriod(`${endDate.slice(0, 4)}-01-01`, endDate, timeZone);
   const dayCount = countDaysBetween(period.startDate, period.endDate) + 1;
-  return createCustomPeriod(addDaysToKey(period.startDate, -dayCount), addDaysToKey(period.startDate, -1), timeZone);
+  return createCustomPeriod(addDaysToKey(period.startDate, -dayCount), endDate, timeZone);
 }
 
 /** The previous period. While `period` is not over, only as many of its days as have passed, today included. */

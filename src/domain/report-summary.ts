@@ -1,7 +1,7 @@
 import { addMonthsToKey } from './calendar';
 import { sliceEntriesByPeriod } from './entry-order';
-import { calculateChangeFraction, sumEntries, type Totals } from './period-totals';
-import { createMonthPeriod, getPreviousPeriod, type Period } from './periods';
+import { sumEntries, type Totals } from './period-totals';
+import { createMonthPeriod, type Period } from './periods';
 import type { Entry } from './records';
 
 const MIN_CHART_MONTH_COUNT = 6;
@@ -18,8 +18,6 @@ export interface ReportSummary extends Totals {
   entryCount: number;
   /** Largest first. They add up to `expenseCents`. */
   expenseCategories: CategoryTotal[];
-  previousTotals: Totals;
-  profitChangeFraction: number | null;
 }
 
 export interface MonthTotals extends Totals {
@@ -39,21 +37,14 @@ function sumExpensesByCategory(entries: readonly Entry[], expenseCents: number):
     .sort((a, b) => b.amountCents - a.amountCents);
 }
 
-/** `sortedEntries` are newest first, and include those of the previous period. */
-export function calculateReportSummary(
-  sortedEntries: readonly Entry[],
-  period: Period,
-  timeZone: string,
-): ReportSummary {
+/** `sortedEntries` are newest first. */
+export function calculateReportSummary(sortedEntries: readonly Entry[], period: Period): ReportSummary {
   const periodEntries = sliceEntriesByPeriod(sortedEntries, period);
   const totals = sumEntries(periodEntries);
-  const previousTotals = sumEntries(sliceEntriesByPeriod(sortedEntries, getPreviousPeriod(period, timeZone)));
   return {
     ...totals,
     entryCount: periodEntries.length,
     expenseCategories: sumExpensesByCategory(periodEntries, totals.expenseCents),
-    previousTotals,
-    profitChangeFraction: calculateChangeFraction(totals.profitCents, previousTotals.profitCents),
   };
 }
 

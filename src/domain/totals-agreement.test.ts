@@ -48,14 +48,14 @@ it('gives one profit on Home, in History, in the report and in the CSV', () => {
     const { profitCents } = calculatePeriodTotals(entries, period);
 
     expect(dayGroups.reduce((sum, group) => sum + group.totalCents, 0)).toBe(profitCents);
-    expect(calculateReportSummary(entries, period, timeZone).profitCents).toBe(profitCents);
+    expect(calculateReportSummary(entries, period).profitCents).toBe(profitCents);
     expect(sumCsvCents(csv, language)).toBe(profitCents);
   });
 });
 
 it('adds the categories up to the expenses', () => {
-  assertForAllScenarios(({ entries, period, timeZone }) => {
-    const summary = calculateReportSummary(entries, period, timeZone);
+  assertForAllScenarios(({ entries, period }) => {
+    const summary = calculateReportSummary(entries, period);
     expect(sumAmountCents(summary.expenseCategories)).toBe(summary.expenseCents);
   });
 });

@@ -24,14 +24,26 @@ export function TabHeader({ title, trailing }: HeaderProps): ReactElement {
 }
 
 /** A form closes with a cross; any other pushed screen goes back with a chevron. */
-export function StackHeader({ title, trailing, isForm = false }: HeaderProps & { isForm?: boolean }): ReactElement {
+export function StackHeader({
+  title,
+  subtitle,
+  trailing,
+  isForm = false,
+}: HeaderProps & { subtitle?: string; isForm?: boolean }): ReactElement {
   const { t } = useTranslation();
   return (
     <View className="flex-row items-center gap-2">
       <IconButton icon={isForm ? X : ChevronLeft} label={t(isForm ? 'common.close' : 'common.back')} onPress={goBack} />
-      <Text role="heading" variant="heading" numberOfLines={2} className="flex-1 text-center">
-        {title}
-      </Text>
+      <View className="flex-1">
+        <Text role="heading" variant="heading" numberOfLines={2} className="text-center">
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="secondary" tone="muted" className="text-center">
+            {subtitle}
+          </Text>
+        )}
+      </View>
       <View className="min-w-12 flex-row gap-2">{trailing}</View>
     </View>
   );

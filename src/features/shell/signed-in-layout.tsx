@@ -13,6 +13,7 @@ const OWNER_ROUTES: string[] = [
   'trips/new',
   'trips/[id]/edit',
   'receivables',
+  'reports/trips',
 ];
 
 /**

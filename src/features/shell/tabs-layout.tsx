@@ -6,7 +6,12 @@ import { TabBar } from './tab-bar';
 export function TabsLayout(): ReactElement {
   const isOwner = useAccount().user.role === 'owner';
   return (
-    <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false, freezeOnBlur: true }}>
+    <Tabs
+      // Back from the entries behind a figure returns to the figure.
+      backBehavior="history"
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+    >
       <Tabs.Screen name="index" />
       <Tabs.Screen name="trips" />
       <Tabs.Screen name="assistant" />

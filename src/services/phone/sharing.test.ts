@@ -19,6 +19,13 @@ it('shares the newest content when a file name is used again', async () => {
   expect(await new File(uri).text()).toBe('Pedágio');
 });
 
+it('deletes the file that was shared before', async () => {
+  await phoneSharing.shareFile({ fileName: 'january.csv', mime: 'text/csv', content: 'Frete' });
+  await phoneSharing.shareFile({ fileName: 'february.csv', mime: 'text/csv', content: 'Frete' });
+
+  expect(jest.mocked(shareAsync).mock.calls.map(([uri]) => new File(uri).exists)).toEqual([false, true]);
+});
+
 it('opens a PDF in a viewer on Android', async () => {
   jest.replaceProperty(Platform, 'OS', 'android');
 

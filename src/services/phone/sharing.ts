@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
@@ -29,8 +29,12 @@ export const phoneSharing: Sharing = {
     await Share.share({ message: text });
   },
   async shareFile({ fileName, mime, content }) {
-    const file = new File(Paths.cache, fileName);
-    file.create({ overwrite: true });
+    // On Android the receiving app reads the file after the share sheet closes, so the next share deletes it.
+    const directory = new Directory(Paths.cache, 'shared');
+    if (directory.exists) directory.delete();
+    directory.create();
+    const file = new File(directory, fileName);
+    file.create();
     file.write(content);
     await shareAsync(file.uri, { mimeType: mime, UTI: UNIFORM_TYPE_IDENTIFIERS[mime] });
   },

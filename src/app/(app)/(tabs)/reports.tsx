@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/not-found-screen';
+export { ReportsScreen as default } from '@/features/reports/reports-screen';

@@ -1,0 +1,1 @@
+export { ReportTripsScreen as default } from '@/features/reports/report-trips-screen';
