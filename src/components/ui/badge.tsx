@@ -10,7 +10,7 @@ export const TINT_CLASS_NAMES = {
   positive: 'bg-positive-tint',
   negative: 'bg-negative-tint',
   warning: 'bg-warning-tint',
-  muted: 'bg-inset',
+  muted: 'bg-border',
 } as const;
 
 export type TintTone = keyof typeof TINT_CLASS_NAMES;

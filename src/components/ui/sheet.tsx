@@ -73,12 +73,15 @@ function PresentedSheet({
   children,
 }: SheetProps & { onHidden: () => void }): ReactElement {
   const modalRef = useRef<BottomSheetModal>(null);
+  // The library may call the `onDismiss` of an earlier render, whose `isOpen` is out of date.
+  const isOpenRef = useRef(isOpen);
   // The sheet sizes itself to its content, so this padding also lifts a field above the keyboard.
   const keyboardHeight = useKeyboardState(({ height }) => height);
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, keyboardHeight) + GUTTER;
   useAndroidBackButton(onClose);
 
   useEffect(() => {
+    isOpenRef.current = isOpen;
     Keyboard.dismiss();
     if (!isOpen) return modalRef.current?.dismiss();
     hideSnackbar();
@@ -103,7 +106,7 @@ function PresentedSheet({
       }}
       handleIndicatorStyle={{ backgroundColor: useThemeColor('border'), width: 40 }}
       onDismiss={() => {
-        if (isOpen) onClose();
+        if (isOpenRef.current) onClose();
         onHidden();
       }}
     >
@@ -112,7 +115,8 @@ function PresentedSheet({
           role="dialog"
           aria-modal
           aria-label={title}
-          style={{ gap: CARD_GAP, paddingHorizontal: GUTTER, paddingBottom }}
+          // A closing sheet takes no second tap on its button.
+          style={{ gap: CARD_GAP, paddingHorizontal: GUTTER, paddingBottom, pointerEvents: isOpen ? 'auto' : 'none' }}
         >
           <Text role="heading" variant="subtitle" className="pt-1">
             {title}
