@@ -7,7 +7,7 @@ import { ApiError } from '../http/api-error.ts';
 import { loadFile } from '../media/media-files.ts';
 import { isAudioMime } from '../media/media-type.ts';
 import { categories } from '../sync/tables.ts';
-import type { DocumentFile } from './documents/document-reader.ts';
+import type { DocumentFile } from './documents/reading-requests.ts';
 import { applyCaption } from './drafts/apply-caption.ts';
 import { formatLocalDate } from './drafts/occurrence-time.ts';
 import type { ExtractedEntry } from './extracted-entry.ts';

@@ -46,7 +46,7 @@ export function getCellsBelow(rows: Row[], { cell, prefix }: Label): Cell[] {
   for (const row of rows.slice(cell.rowIndex + 1, cell.rowIndex + 1 + MAX_FIELD_ROW_COUNT)) {
     const cells = row.cells.filter((other) => {
       const offsetY = other.centerY - cell.centerY;
-      const isNear = offsetY > 0 && offsetY < Math.max(cell.height, other.height) * MAX_FIELD_HEIGHT;
+      const isNear = offsetY < Math.max(cell.height, other.height) * MAX_FIELD_HEIGHT;
       const isInColumn = other.left < cell.right || (other.left + other.right) / 2 < right;
       return isNear && other.right > left + cell.height / 2 && isInColumn;
     });

@@ -17,8 +17,8 @@ const TRAILING_TIME = String.raw`(?:[\s,t-]{0,4}(?:as|hora:?)?\s{0,2}${TIME})?`;
 
 const DATE_PATTERNS = [
   String.raw`(?<day>[0-3]\d|(?<!\d)\d) ?/ ?(?<month>[01]?\d) ?/ ?${YEAR}`,
-  // A slash misread as 7 or 1.
-  String.raw`(?<![\d./])(?<day>[0-3]\d)(?:/(?=\d\d[71])|[71](?=\d\d/))(?<month>[01]\d)[/71](?<year>20\d\d)(?![\d-]{3})`,
+  // A slash misread as 7, 1 or a colon.
+  String.raw`(?<![\d./])(?<day>[0-3]\d)(?:/(?=\d\d[71:])|[71:](?=\d\d/))(?<month>[01]\d)[/71:](?<year>20\d\d)(?![\d-]{3})`,
   String.raw`(?<![\d./-])(?<day>[0-3]\d)(?<separator>[.-])(?<month>[01]\d)\k<separator>${YEAR}(?![./-]\d)`,
   String.raw`(?<![\d./-])(?<year>20\d\d)[/-](?<month>[01]\d)[/-](?<day>[0-3]\d)(?!\d)`,
   String.raw`(?<!\d)(?<day>[0-3]?\d)o?[\s/.-]*(?:de\s*)?(?<month>${MONTH_PREFIXES.join('|')})[a-z]{0,6}[\s/.,-]*(?:de\s*)?${YEAR}`,

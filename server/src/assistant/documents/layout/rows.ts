@@ -1,3 +1,4 @@
+import { median } from 'es-toolkit';
 import { foldText } from '../../../text/fold-text.ts';
 import { createSkeleton, findPhrase, type Skeleton } from './phrase-search.ts';
 import type { TextBox, TextPage } from './text-box.ts';
@@ -20,6 +21,8 @@ export interface Row {
 /** Distances in text heights. */
 const MAX_ROW_OFFSET = 0.5;
 const MAX_WORD_GAP = 0.55;
+/** Pages are stacked at this distance, which exceeds any page's height. */
+const PAGE_OFFSET = 1_000_000;
 
 function overlapsHorizontally(first: TextBox, second: TextBox): boolean {
   const overlap = Math.min(first.right, second.right) - Math.max(first.left, second.left);
@@ -66,19 +69,39 @@ function mergeWords(boxes: TextBox[]): TextBox[] {
   return merged;
 }
 
+/** OCR reads the letter O as 0, as in "PEDAGI0". */
+function repairWords(text: string): string {
+  return text.replace(/(?<![\d.,/:-])\b[a-z0]*[a-z]{2}[a-z0]*\b(?![.,/]\d)/gi, (word) =>
+    word.replace(/(?<!0)0(?!0)/g, /[a-z]{2}/.test(word) ? 'o' : 'O'),
+  );
+}
+
 function createCell(box: TextBox, rowIndex: number): Cell {
-  const text = box.text.replace(/\s+/g, ' ').trim();
+  const spacedText = box.text.replace(/\s+/g, ' ').trim();
+  const text = box.digitConfidence < 1 ? repairWords(spacedText) : spacedText;
   const foldedText = text.toLowerCase().replace(/[^ -~]/g, (character) => foldText(character)[0] ?? ' ');
   return { ...box, text, foldedText, skeleton: createSkeleton(foldedText), rowIndex };
 }
 
 /** Returns the rows of all pages in reading order. */
 export function createRows(pages: TextPage[]): Row[] {
-  return pages.flatMap(groupBoxes).map((boxes, rowIndex) => {
-    const cells = mergeWords(boxes).map((box) => createCell(box, rowIndex));
+  const boxes = pages.flatMap((page, index) =>
+    page.map((box) => ({ ...box, centerY: box.centerY + index * PAGE_OFFSET })),
+  );
+  return groupBoxes(boxes).map((rowBoxes, rowIndex) => {
+    const cells = mergeWords(rowBoxes).map((box) => createCell(box, rowIndex));
     const foldedText = cells.map((cell) => cell.foldedText).join('\t');
     return { cells, foldedText, skeleton: createSkeleton(foldedText) };
   });
+}
+
+/** Regroups the cells as if the page's right edge were `offset` text heights lower than its left edge. */
+export function shearRows(rows: Row[], offset: number): Row[] {
+  const cells = rows.flatMap((row) => row.cells);
+  const pageLeft = Math.min(...cells.map((cell) => cell.left));
+  const pageWidth = Math.max(...cells.map((cell) => cell.right)) - pageLeft;
+  const slope = (offset * median(cells.map((cell) => cell.height))) / pageWidth;
+  return createRows([cells.map((cell) => ({ ...cell, centerY: cell.centerY + (cell.left - pageLeft) * slope }))]);
 }
 
 export function containsPhrase({ skeleton }: Row | Cell, phrases: readonly string[]): boolean {

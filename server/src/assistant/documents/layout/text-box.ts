@@ -25,3 +25,7 @@ export interface TextBox {
 }
 
 export type TextPage = TextBox[];
+
+export function joinPageTexts(pages: TextPage[]): string {
+  return pages.flatMap((page) => page.map((box) => box.text)).join(' ');
+}

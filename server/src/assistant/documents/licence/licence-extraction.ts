@@ -1,4 +1,5 @@
 import { isValidCnh, isValidCpf } from '@brazilian-utils/brazilian-utils';
+import { maxBy } from 'es-toolkit';
 import { licenceCategorySchema } from '../../../sync/schemas/registry.ts';
 import type { LicenceFields } from '../../endpoints.ts';
 import { findLabels, getCellsBelow } from '../layout/labels.ts';
@@ -15,9 +16,13 @@ const HEADER_PATTERN =
 const NUMBER_PATTERN = /(?<![\d./-])\d{11}(?!\d|[./-]\d)/;
 /** The old layout prints the category one field above the number's row, in text heights. */
 const MAX_CATEGORY_RISE = 3.5;
+/** Distance from a label down to its value, in text heights. */
+const MAX_VALUE_DROP = 2;
 
 function getCellsUnder(rows: Row[], phrases: string[]): Cell[] {
-  return findLabels(rows, phrases).flatMap((label) => getCellsBelow(rows, label));
+  return findLabels(rows, phrases).flatMap((label) =>
+    getCellsBelow(rows, label).filter((cell) => cell.centerY - label.cell.centerY < cell.height * MAX_VALUE_DROP),
+  );
 }
 
 function readNumber(cell: Cell): string | undefined {
@@ -39,23 +44,26 @@ function findNumberCell(rows: Row[]): Cell | undefined {
   return labelledCell ?? rows.flatMap((row) => row.cells).find(isRegistration);
 }
 
-/** The name is the first field, above every date but the one beside it; the parents' names come further down. */
-function extractName(rows: Row[]): string | null {
+function isHeaderOrLabel(cell: Cell): boolean {
+  return HEADER_PATTERN.test(cell.foldedText) || containsPhrase(cell, ['nome e sobrenome', 'identidade']);
+}
+
+/** The name is the widest text between the title and the first date or CPF; the parents' names come further down. */
+function findUnlabelledNameCell(rows: Row[]): Cell | undefined {
+  const titleIndex = rows.findIndex((row) => containsPhrase(row, TITLE_PHRASES));
   const firstNumberIndex = rows.findIndex((row) => /\d\d\/\d\d\/\d{4}|\d{3}\.\d{3}/.test(row.foldedText));
-  const topCells = rows.slice(0, firstNumberIndex + 1).flatMap((row) => row.cells);
-  const titleRowIndex = topCells.find((cell) => containsPhrase(cell, TITLE_PHRASES))?.rowIndex ?? Infinity;
-  const name = [...getCellsUnder(rows, ['nome']), ...topCells.filter((cell) => cell.rowIndex > titleRowIndex)]
-    .filter(
-      (cell) => !HEADER_PATTERN.test(cell.foldedText) && !containsPhrase(cell, ['nome e sobrenome', 'identidade']),
-    )
-    .map((cell) =>
-      cell.text
-        .replace(/[\d/]{8,}.*/, '')
-        .replaceAll('0', 'O')
-        .replace(/^\P{Letter}+|\P{Letter}+$/gu, ''),
-    )
-    .find((text) => /^[\p{Letter} '.-]{8,}$/u.test(text));
-  return name ? formatName(name.toUpperCase()) : null;
+  const cells = titleIndex < 0 ? [] : rows.slice(titleIndex + 1, firstNumberIndex + 1).flatMap((row) => row.cells);
+  const candidates = cells.filter((cell) => !isHeaderOrLabel(cell) && !/^\d{5}.* /.test(cell.foldedText));
+  return maxBy(candidates, (cell) => cell.right - cell.left);
+}
+
+function extractName(rows: Row[]): string | null {
+  const cell = getCellsUnder(rows, ['nome']).find((other) => !isHeaderOrLabel(other)) ?? findUnlabelledNameCell(rows);
+  const name = (cell?.text ?? '')
+    .replace(/[\d/]{8,}.*/, '')
+    .replaceAll('0', 'O')
+    .replace(/^\P{Letter}+|\P{Letter}+$/gu, '');
+  return /^[\p{Letter} '.-]{8,}$/u.test(name) ? formatName(name.toUpperCase()) : null;
 }
 
 /** In both layouts the expiry shares its row with one earlier date, and no date on the card is later. */

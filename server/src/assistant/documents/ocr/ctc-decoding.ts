@@ -13,7 +13,9 @@ export interface DecodedLine {
 
 const BLANK_CLASS_INDEX = 0;
 /** The model was trained mostly on Chinese and underrates spaces, so a faint one counts. */
-const MIN_SPACE_PROBABILITY = 0.08;
+const MIN_SPACE_PROBABILITY = 0.015;
+/** A false space inside a number costs more than a missing one. */
+const MIN_NUMERIC_SPACE_PROBABILITY = 0.15;
 
 /** The model's classes are the CTC blank, the lines of `dictionaryText`, and the space. */
 export function createAlphabet(dictionaryText: string): Alphabet {
@@ -32,21 +34,28 @@ function findBestSymbol(frame: Float32Array, alphabet: Alphabet): { character: s
   return best;
 }
 
+function getSeparator(neighbours: string, spaceProbability: number): string {
+  const minProbability = /[a-z]/i.test(neighbours) ? MIN_SPACE_PROBABILITY : MIN_NUMERIC_SPACE_PROBABILITY;
+  return spaceProbability >= minProbability ? ' ' : '';
+}
+
 /** Greedy CTC decoding of `probabilities`, which holds `alphabet.classCount` values for each frame. */
 export function decodeLine(probabilities: Float32Array, alphabet: Alphabet): DecodedLine {
   const symbols: { character: string; probability: number }[] = [];
   let text = '';
   let previousCharacter = '';
+  let spaceProbability = 0;
   for (let offset = 0; offset < probabilities.length; offset += alphabet.classCount) {
     const frame = probabilities.subarray(offset, offset + alphabet.classCount);
     const symbol = findBestSymbol(frame, alphabet);
     if (symbol.character === '') {
-      if (frame.at(-1)! >= MIN_SPACE_PROBABILITY && !text.endsWith(' ')) text += ' ';
+      spaceProbability = Math.max(spaceProbability, frame.at(-1)!);
     } else if (symbol.character === previousCharacter) {
       symbols.at(-1)!.probability = Math.max(symbols.at(-1)!.probability, symbol.probability);
     } else {
       symbols.push(symbol);
-      text += symbol.character;
+      text += getSeparator(text.slice(-1) + symbol.character, spaceProbability) + symbol.character;
+      spaceProbability = 0;
     }
     previousCharacter = symbol.character;
   }

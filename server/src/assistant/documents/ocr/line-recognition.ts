@@ -16,8 +16,7 @@ const MAX_LINE_WIDTH = 2400;
 const FRAME_WIDTH = 8;
 
 export async function recognizeLine(model: RecognitionModel, image: GrayImage, region: Region): Promise<DecodedLine> {
-  const scaledWidth =
-    Math.ceil(((region.width / region.height) * LINE_HEIGHT * Number(process.env.SX ?? 1)) / FRAME_WIDTH) * FRAME_WIDTH;
+  const scaledWidth = Math.ceil(((region.width / region.height) * LINE_HEIGHT) / FRAME_WIDTH) * FRAME_WIDTH;
   const width = Math.min(Math.max(scaledWidth, MIN_LINE_WIDTH), MAX_LINE_WIDTH);
   const strip = cropLine(image, region, width, LINE_HEIGHT);
   const values = new Float32Array(3 * strip.length);

@@ -8,7 +8,7 @@ import { createAlphabet } from './ctc-decoding.ts';
 import { decodeImage, rotateImage } from './gray-image.ts';
 import { type RecognitionModel, recognizeLine } from './line-recognition.ts';
 import { findUprightRotation } from './page-orientation.ts';
-import { detectRegions } from './text-detection.ts';
+import { chooseRetryZoom, detectRegions } from './text-detection.ts';
 
 export interface OcrModels {
   detection: InferenceSession;
@@ -21,11 +21,11 @@ const MIN_LINE_CONFIDENCE = 0.55;
 /** Loads the PaddleOCR PP-OCRv4 detection and recognition models. */
 export async function loadOcrModels(): Promise<OcrModels> {
   const options: InferenceSession.SessionOptions = {
-    intraOpNumThreads: Number(process.env.TH ?? Math.min(MAX_THREAD_COUNT, availableParallelism())),
+    intraOpNumThreads: Math.min(MAX_THREAD_COUNT, availableParallelism()),
     // Every input has another shape, so a memory plan would never be reused.
     enableMemPattern: false,
-    // Spinning threads would take the cores from the API process.
-    extra: { session: { intra_op: { allow_spinning: process.env.SPIN ?? '0' } } },
+    // A short spin saves a wake-up between operators; an unbounded one would take the cores from the API process.
+    extra: { session: { intra_op: { spin_duration_us: '200' } } },
   };
   return {
     detection: await InferenceSession.create(modelPaths.detectionPath, options),
@@ -36,8 +36,8 @@ export async function loadOcrModels(): Promise<OcrModels> {
   };
 }
 
-/** Reads the text of an encoded image in any of the four orientations. */
-export async function recognizeText(models: OcrModels, bytes: Uint8Array): Promise<TextPage> {
+/** Reads the text of an encoded image in any of the four orientations. A retry detects lines at another scale. */
+export async function recognizeText(models: OcrModels, bytes: Uint8Array, isRetry: boolean): Promise<TextPage> {
   let image = await decodeImage(bytes);
   let regions = await detectRegions(models.detection, image);
   const rotation = await findUprightRotation(models.recognition, image, regions);
@@ -46,6 +46,7 @@ export async function recognizeText(models: OcrModels, bytes: Uint8Array): Promi
     image = await rotateImage(image, rotation);
     regions = await detectRegions(models.detection, image);
   }
+  if (isRetry) regions = await detectRegions(models.detection, image, chooseRetryZoom(image, regions));
   const textRegions: TextRegion[] = [];
   for (const region of regions) {
     const { text, confidence, digitConfidence } = await recognizeLine(models.recognition, image, region);

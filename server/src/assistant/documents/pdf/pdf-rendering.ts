@@ -6,6 +6,15 @@ import { type PdfDocument, readPdf } from './pdf-document.ts';
 const RENDERED_PIXEL_COUNT = 3_800_000;
 const MAX_RENDERED_SIDE = 3200;
 
+// PDF.js needs this method to load fonts, and renders text blank without it. Node has it since version 21.
+if (!('transferToFixedLength' in ArrayBuffer.prototype)) {
+  Object.defineProperty(ArrayBuffer.prototype, 'transferToFixedLength', {
+    value(this: ArrayBuffer, byteLength: number) {
+      return this.slice(0, byteLength);
+    },
+  });
+}
+
 const importCanvas: Parameters<typeof createIsomorphicCanvasFactory>[0] = () => import('@napi-rs/canvas');
 
 async function renderPage(pdf: PdfDocument, pageNumber: number): Promise<Uint8Array> {

@@ -7,7 +7,7 @@ type Matrix = [number, number, number, number, number, number];
 
 /** Height of the middle of a capital letter above the baseline, as a fraction of the font size. */
 const CENTER_ABOVE_BASELINE = 0.35;
-/** A page with more text runs is no receipt; the cap bounds the layout work in the API process. */
+/** A page with more text runs is no receipt; the cap bounds the layout work. */
 const MAX_RUNS_PER_PAGE = 3_000;
 
 function createTextRegion(text: string, width: number, [a, b, c, d, x, y]: Matrix): TextRegion {

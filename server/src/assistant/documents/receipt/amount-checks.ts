@@ -1,12 +1,13 @@
 import { sumBy } from 'es-toolkit';
-import { containsPhrase, type Row } from '../layout/rows.ts';
+import { type Cell, containsPhrase, type Row } from '../layout/rows.ts';
 import {
   CASH_LABELS,
   CHANGE_LABELS,
   DISCOUNT_LABELS,
   ITEM_HEADER_PATTERN,
-  PAYMENT_PATTERN,
+  PAYMENT_LABELS,
   PAYMENT_SUM_LABELS,
+  SHORT_PAYMENT_PATTERN,
   SUBTOTAL_LABELS,
   SURCHARGE_LABELS,
 } from './amount-vocabulary.ts';
@@ -18,6 +19,8 @@ export interface AmountChecks {
   paidCents: number | null;
   /** Whether `paidCents` is cash with no change printed, and so may exceed the amount. */
   mayIncludeChange: boolean;
+  /** The cells that `paidCents` was read from, which cannot also be the total that it confirms. */
+  paymentCells: Cell[];
   /** Surcharges minus discounts. */
   adjustmentCents: number;
   subtotalCents: number | null;
@@ -42,7 +45,7 @@ function sumLabelledRows(rows: Row[], phrases: string[]): number {
 }
 
 /** Returns the index of the row that ends the item list, or the row count. */
-export function findTotalsRowIndex(rows: Row[]): number {
+function findTotalsRowIndex(rows: Row[]): number {
   const firstAmountIndex = rows.findIndex((row) => findAmounts(row.cells).length > 0);
   const index = rows.findIndex(
     (row, rowIndex) =>
@@ -61,10 +64,13 @@ function sumItems(itemRows: Row[]): number | null {
   return amounts.length > 0 ? sumCents(amounts) - 2 * sumCents(discounts) : null;
 }
 
+function isPayment(row: Row): boolean {
+  const namesMethod = containsPhrase(row, PAYMENT_LABELS) || SHORT_PAYMENT_PATTERN.test(row.foldedText);
+  return namesMethod && !FOOTER_PATTERN.test(row.foldedText) && findAmounts(row.cells).length > 0;
+}
+
 /** Payments are adjacent rows; a card slip printed further down repeats one of them. */
 function findPaymentRows(totalsRows: Row[]): Row[] {
-  const isPayment = (row: Row): boolean =>
-    PAYMENT_PATTERN.test(row.foldedText) && !FOOTER_PATTERN.test(row.foldedText) && findAmounts(row.cells).length > 0;
   const firstIndex = totalsRows.findIndex(isPayment);
   if (firstIndex < 0) return [];
   const endIndex = totalsRows.findIndex((row, index) => index > firstIndex && !isPayment(row));
@@ -75,12 +81,15 @@ export function calculateAmountChecks(rows: Row[]): AmountChecks {
   const totalsRowIndex = findTotalsRowIndex(rows);
   const totalsRows = rows.slice(totalsRowIndex);
   const paymentRows = findPaymentRows(totalsRows);
-  const tenderedCents = sumCents(getRowAmounts(paymentRows)) || findLabelledAmounts(rows, PAYMENT_SUM_LABELS)[0]?.cents;
+  const payments =
+    paymentRows.length > 0 ? getRowAmounts(paymentRows) : findLabelledAmounts(rows, PAYMENT_SUM_LABELS).slice(0, 1);
+  const tenderedCents = sumCents(payments);
   const changeAmount = getRowAmounts(totalsRows.filter((row) => containsPhrase(row, CHANGE_LABELS)))[0];
   const adjustmentRows = totalsRows.slice(0, paymentRows[0] ? totalsRows.indexOf(paymentRows[0]) : undefined);
   const isCash = paymentRows.length === 0 || paymentRows.some((row) => containsPhrase(row, CASH_LABELS));
   return {
     paidCents: tenderedCents ? tenderedCents - (changeAmount?.cents ?? 0) : null,
+    paymentCells: payments.map(({ cell }) => cell),
     mayIncludeChange: isCash && !changeAmount,
     adjustmentCents:
       sumLabelledRows(adjustmentRows, SURCHARGE_LABELS) - sumLabelledRows(adjustmentRows, DISCOUNT_LABELS),

@@ -49,7 +49,8 @@ export const OTHER_FIGURE_PATTERN =
 export const ITEM_HEADER_PATTERN = /descri|\bq[ti]de?\b|quant|unit|\bcod|\bncm|\bcfop/;
 
 /** Rows whose amount is never the one paid. */
-export const SIDE_AMOUNT_PATTERN = /saldo|tarifa|taxa|limite|trib|impost|troco|juros|multa|desconto|ibpt|icms|federal/;
+export const SIDE_AMOUNT_PATTERN =
+  /saldo|disponivel|parcelas? de|\dx de|tarifa|taxa|limite|trib|impost|troco|juros|multa|desconto|ibpt|icms|federal/;
 
 export const SUBTOTAL_LABELS = [
   'subtotal',
@@ -63,7 +64,17 @@ export const DISCOUNT_LABELS = ['desconto'];
 export const SURCHARGE_LABELS = ['acrescimo', 'taxa de servico', 'taxa de entrega', 'gorjeta', 'outras despesas'];
 export const CHANGE_LABELS = ['troco'];
 export const CASH_LABELS = ['dinheiro'];
-export const PAYMENT_PATTERN =
-  /d[il1]n[hnm]e[il1]r|cart[a-z]o|red[il1]t|deb[il1]t|\b[it]ef|\b(pix|visa|master|elo|vale|cheque|convenio|outros)\b|prazo|instantaneo|carteira/;
+export const PAYMENT_LABELS = [
+  ...CASH_LABELS,
+  'cartao',
+  'credito',
+  'debito',
+  'prazo',
+  'instantaneo',
+  'carteira',
+  'convenio',
+];
+/** Words too short for a loose match. */
+export const SHORT_PAYMENT_PATTERN = /\b([it]ef|(pix|visa|master|elo|vale|cheque)\b)/;
 /** The sum of the payments, on receipts that print it instead of or beside each payment. */
 export const PAYMENT_SUM_LABELS = ['valor pago', 'total pago', 'valor recebido', 'total recebido', 'soma'];

@@ -1,10 +1,10 @@
 import { getBoletoInfo } from '@brazilian-utils/brazilian-utils';
 import { LIMITS } from '../../../limits.ts';
 import type { Row } from '../layout/rows.ts';
-import { AMOUNT_LABELS, SIDE_AMOUNT_PATTERN } from './amount-vocabulary.ts';
+import { SIDE_AMOUNT_PATTERN } from './amount-vocabulary.ts';
 import { findBoletoLine } from './document-keys.ts';
 import type { DocumentType } from './document-type.ts';
-import { chooseUnanimousAmount, findAmounts, findLabelledAmounts, type PrintedAmount } from './printed-amounts.ts';
+import { chooseUnanimousAmount, findAmounts, findTotals, type PrintedAmount } from './printed-amounts.ts';
 import { readSpelledAmountCents } from './spelled-amount.ts';
 import { chooseTillAmount } from './till-amount.ts';
 
@@ -12,15 +12,6 @@ import { chooseTillAmount } from './till-amount.ts';
 const SINGLE_AMOUNT_TYPES: DocumentType[] = ['transfer', 'card-slip', 'toll', 'recibo', 'boleto'];
 /** A headline amount is at least this much taller than any other. */
 const HEADLINE_HEIGHT_RATIO = 1.35;
-
-/** Returns the amounts under the most authoritative label that has any. */
-export function findTotals(rows: Row[], type: DocumentType): PrintedAmount[] {
-  for (const phrases of AMOUNT_LABELS[type]) {
-    const amounts = findLabelledAmounts(rows, phrases);
-    if (amounts.length > 0) return amounts;
-  }
-  return [];
-}
 
 function isSideAmountRow(row: Row, index: number, rows: Row[]): boolean {
   const previousText = rows[index - 1]?.foldedText ?? '';
@@ -34,7 +25,7 @@ function findWholeAmounts(rows: Row[]): PrintedAmount[] {
   return rows
     .flatMap((row) => row.cells)
     .flatMap((cell) => {
-      const reais = /(?:^|valor:? ?)r\$ ?(\d{1,3}(?:\.\d{3})*)$/.exec(cell.foldedText)?.[1];
+      const reais = /(?:^|valor:? ?)r[$s] ?(\d{1,3}(?:\.\d{3})*)$/.exec(cell.foldedText)?.[1];
       return reais ? [{ cents: Number(reais.replaceAll('.', '')) * 100, cell }] : [];
     });
 }
@@ -44,7 +35,8 @@ function findUnlabelledAmounts(rows: Row[]): PrintedAmount[] {
   const mainRows = rows.filter((row, index) => !isSideAmountRow(row, index, rows));
   const allAmounts = findAmounts(mainRows.flatMap((row) => row.cells)).filter(({ cents }) => cents > 0);
   const markedAmounts = allAmounts.filter(({ cell }) => /r ?[$s]\W*(\d|$)/.test(rows[cell.rowIndex]!.foldedText));
-  const amounts = [markedAmounts, findWholeAmounts(mainRows), allAmounts].find((group) => group.length > 0) ?? [];
+  const markedOrWholeAmounts = [...markedAmounts, ...findWholeAmounts(mainRows)];
+  const amounts = markedOrWholeAmounts.length > 0 ? markedOrWholeAmounts : allAmounts;
   const maxHeight = Math.max(...amounts.map(({ cell }) => cell.height));
   return amounts.filter(({ cell }) => cell.height * HEADLINE_HEIGHT_RATIO > maxHeight);
 }
@@ -55,8 +47,8 @@ function readBoletoLineAmount(rows: Row[]): number | null {
 }
 
 function chooseAmount(rows: Row[], type: DocumentType): number | null {
+  if (type === 'consumer' || type === 'unknown') return chooseTillAmount(rows, type);
   const totals = findTotals(rows, type);
-  if (type === 'consumer' || type === 'unknown') return chooseTillAmount(rows, totals);
   const labelledCents = chooseUnanimousAmount(rows, totals) ?? (type === 'boleto' ? readBoletoLineAmount(rows) : null);
   if (labelledCents !== null || totals.length > 0 || !SINGLE_AMOUNT_TYPES.includes(type)) return labelledCents;
   return chooseUnanimousAmount(rows, findUnlabelledAmounts(rows));

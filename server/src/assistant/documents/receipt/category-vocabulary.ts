@@ -12,7 +12,7 @@ function createWordPattern(...lines: string[]): RegExp {
 }
 
 export const FUEL_PRODUCT_PATTERN =
-  /d[il1]e[s5]e[l1i]|ga[s5][o0][l1i]{2}na|etan[o0]l|alcool (hidr|comum)|\bgnv\b|\bb? ?s-?(10|500)\b(?=.*\d l)/;
+  /d[il1]e[s5]e[l1i]|ga[s5][o0][l1i]{2}na|etan[o0]l|alcool (hidr|comum)|\bgnv\b|\b(od ?b?|b) ?s-? ?(10|500)\b|\bs-?(10|500)\b(?=.*\slt?\b)/;
 export const ARLA_PATTERN = /\bar[l1i]a(?![a-z])/;
 /** Parts and additives that are named after a fuel. */
 export const FUEL_ACCESSORY_PATTERN = /filtro|aditivo\b|bomba d|bico inj|tampa|mangueira|lubrif|motor|15w|galao/;

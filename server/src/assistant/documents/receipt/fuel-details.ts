@@ -13,7 +13,7 @@ const LABELLED_QUANTITY_PATTERN = new RegExp(
 /** Tax notes and pump readings repeat the product and its quantity. */
 const NOTE_PATTERN = /icms|trib|monofas|encerrante|\bbico\b|\banp\b.*%/;
 const ODOMETER_PATTERN =
-  /(?:\bkm(?: atual)?|h?odometro|\bh?odom?|quilometragem)[\s:.=]*(\d{1,3}(?:\.\d{3}){1,2}|\d{4,7})(?![\d+/-]|[.,]\d\d)/;
+  /(?:\bkm(?: atual)?|odometro|\bh?odom?|quilometragem)[\s:.=]*(\d{1,3}(?:\.\d{3}){1,2}|\d{4,7})(?![\d+/-]|[.,]\d\d)/;
 /** Reais per litre. */
 const UNIT_PRICE_RANGE = { min: 1.5, max: 15 };
 /** An item's description and figures take up to this many rows. */

@@ -48,7 +48,7 @@ function findCityAtEnd(text: string, state: string, allowsMisreading: boolean): 
 
 /** Finds "<city> - <state>". The name may wrap over rows, and OCR may drop the separator. */
 function findCityBeforeState(foldedText: string): City | null {
-  for (const match of foldedText.matchAll(STATE_PATTERN)) {
+  for (const match of foldedText.replace(/(?<=\b[grt])0\b/g, 'o').matchAll(STATE_PATTERN)) {
     const precedingText = foldedText.slice(Math.max(match.index - 50, 0), match.index);
     const isSeparated = !/[a-z]$/.test(precedingText);
     const city = findCityAtEnd(precedingText, match[1]!, isSeparated);

@@ -1,7 +1,8 @@
 import { findLabels, getCellsBelow, getCellsToTheRight, type Label } from '../layout/labels.ts';
 import { repairDigits } from '../layout/printed-dates.ts';
 import type { Cell, Row } from '../layout/rows.ts';
-import { ITEM_HEADER_PATTERN, OTHER_FIGURE_PATTERN } from './amount-vocabulary.ts';
+import { AMOUNT_LABELS, ITEM_HEADER_PATTERN, OTHER_FIGURE_PATTERN } from './amount-vocabulary.ts';
+import type { DocumentType } from './document-type.ts';
 
 export interface PrintedAmount {
   cents: number;
@@ -77,6 +78,15 @@ export function findLabelledAmounts(rows: Row[], phrases: string[]): PrintedAmou
     ({ cents, cell }, index) =>
       cents > 0 && amounts.findIndex((other) => other.cell === cell && other.cents === cents) === index,
   );
+}
+
+/** Returns the amounts under the most authoritative label that has any. */
+export function findTotals(rows: Row[], type: DocumentType): PrintedAmount[] {
+  for (const phrases of AMOUNT_LABELS[type]) {
+    const amounts = findLabelledAmounts(rows, phrases);
+    if (amounts.length > 0) return amounts;
+  }
+  return [];
 }
 
 export function countPrints(rows: Row[], cents: number): number {

@@ -1,7 +1,8 @@
 import type { ExtractedEntry } from '../../extracted-entry.ts';
 import { createRows, type Row } from '../layout/rows.ts';
 import type { TextPage } from '../layout/text-box.ts';
-import { extractAmountCents, findTotals } from './amount.ts';
+import type { ReceiptContext } from '../reading-requests.ts';
+import { extractAmountCents } from './amount.ts';
 import { chooseExpenseCategory, chooseRevenueCategory } from './category.ts';
 import { findAccessKey } from './document-keys.ts';
 import { classifyDocument, type DocumentType } from './document-type.ts';
@@ -10,15 +11,8 @@ import { extractLiters, extractOdometerKm } from './fuel-details.ts';
 import { extractIssueDate } from './issue-date.ts';
 import { extractCity } from './issuer-city.ts';
 import { formatName } from './party-names.ts';
-import { findAmounts } from './printed-amounts.ts';
+import { findAmounts, findTotals } from './printed-amounts.ts';
 import { createReceiptKey, findCnpj } from './receipt-key.ts';
-
-export interface ReceiptContext {
-  /** yyyy-MM-dd in the account's time zone. */
-  today: string;
-  /** Tells a Pix that the account received from one that it sent. */
-  accountName: string;
-}
 
 /** Starts a document at each page that has an access key of its own, other than the previous document's. */
 function splitDocuments(pages: TextPage[]): TextPage[][] {
@@ -72,4 +66,8 @@ export function extractEntries(pages: TextPage[], context: ReceiptContext): Extr
     const type = classifyDocument(rows);
     return type !== null && isReceipt(rows, type) ? [extractEntry(rows, type, context)] : [];
   });
+}
+
+export function hasAmount(entries: ExtractedEntry[]): boolean {
+  return entries.some((entry) => entry.amountCents !== null);
 }

@@ -1,13 +1,19 @@
 import { maxBy } from 'es-toolkit';
 import { distance } from 'fastest-levenshtein';
-import { containsPhrase, type Row } from '../layout/rows.ts';
+import { containsPhrase, type Row, shearRows } from '../layout/rows.ts';
 import { type AmountChecks, calculateAmountChecks } from './amount-checks.ts';
 import { OTHER_FIGURE_PATTERN } from './amount-vocabulary.ts';
-import { chooseUnanimousAmount, countPrints, findAmounts, type PrintedAmount } from './printed-amounts.ts';
+import type { DocumentType } from './document-type.ts';
+import { chooseUnanimousAmount, countPrints, findTotals, type PrintedAmount } from './printed-amounts.ts';
 
 /** A total that the payments contradict needs this OCR probability for each digit. */
 const MIN_CONTRADICTED_CONFIDENCE = 0.95;
+const DAMAGED_LABELS = ['total', 'valortotal'];
 const MAX_DAMAGED_LABEL_EDITS = 2;
+/** In text heights. */
+const COLUMN_OFFSETS = [0.6, -0.6, 1.2, -1.2, 1.8, -1.8];
+/** The largest banknote: nobody gets more change than this. */
+const MAX_CHANGE_CENTS = 20_000;
 
 /** Whether two amounts could be readings of the same print: one digit differs, or leading digits are missing. */
 function isMisreadingOf(firstCents: number, secondCents: number): boolean {
@@ -16,25 +22,35 @@ function isMisreadingOf(firstCents: number, secondCents: number): boolean {
   return [...first].filter((digit, index) => digit !== second[index]).length === 1;
 }
 
-/** Finds totals whose label is half legible, such as "TUAL R$". They count only when printed a second time. */
-function findDamagedTotals(rows: Row[]): PrintedAmount[] {
+/**
+ * Finds totals with a half-legible label ("TUAL R$") or a lost decimal comma ("39 57"). Such a reading counts only
+ * when another row or the checks give the same amount.
+ */
+function findDamagedTotals(rows: Row[], { paidCents, itemSumCents, adjustmentCents }: AmountChecks): PrintedAmount[] {
+  const derivedValues = [paidCents, itemSumCents && itemSumCents + adjustmentCents];
   return rows.flatMap((row) => {
-    const label = row.foldedText.replace(/r ?[$s]|[^a-z]/g, '');
-    const isTotal = ['total', 'valortotal'].some((word) => distance(label, word) <= MAX_DAMAGED_LABEL_EDITS);
-    const amounts = isTotal && !OTHER_FIGURE_PATTERN.test(label) ? findAmounts(row.cells) : [];
-    return amounts.filter(({ cents }) => countPrints(rows, cents) > 1);
+    const [, label = '', digits = ''] = /^(\D+)(\d[\d\W]*)$/.exec(row.foldedText) ?? [];
+    const letters = label.replace(/r ?[$s]|[^a-z]/g, '');
+    const isTotal = DAMAGED_LABELS.some((word) => distance(letters, word) <= MAX_DAMAGED_LABEL_EDITS);
+    if (!isTotal || OTHER_FIGURE_PATTERN.test(letters)) return [];
+    const cents = Number(digits.replace(/\D/g, ''));
+    const otherRows = rows.filter((other) => other !== row);
+    const isCorroborated = cents > 0 && (derivedValues.includes(cents) || countPrints(otherRows, cents) > 0);
+    return isCorroborated ? [{ cents, cell: row.cells.at(-1)! }] : [];
   });
 }
 
 /** Returns the amount on which two independent parts of the receipt agree, in order of reliability. */
-function findConfirmedAmount(totalValues: number[], checks: AmountChecks): number | undefined {
+function findConfirmedAmount(totals: PrintedAmount[], checks: AmountChecks): number | undefined {
+  const totalValues = totals.map(({ cents }) => cents);
   const { paidCents, adjustmentCents, subtotalCents, itemSumCents } = checks;
   const netValues = [subtotalCents, itemSumCents].flatMap((cents) => (cents === null ? [] : cents + adjustmentCents));
   // The adjusted totals cover a "VALOR A PAGAR" that is not printed or was not read.
   const adjustedValues = totalValues.map((cents) => cents + adjustmentCents);
   return (
     [...totalValues, ...adjustedValues].find((cents) => cents === paidCents) ??
-    totalValues.find((cents) => netValues.includes(cents)) ??
+    // A shifted column swaps the discount and the total, which still add up.
+    totalValues.find((cents) => netValues.includes(cents) && cents > -adjustmentCents) ??
     netValues.find((cents) => cents === paidCents)
   );
 }
@@ -45,6 +61,20 @@ function isRefutedByItems(cents: number, { subtotalCents, itemSumCents, adjustme
   return isMisreadingOf(cents, subtotalCents + adjustmentCents) && cents !== subtotalCents + adjustmentCents;
 }
 
+function isContradictedByPayments(rows: Row[], { cents, cell }: PrintedAmount, checks: AmountChecks): boolean {
+  const { paidCents, mayIncludeChange, itemSumCents, adjustmentCents } = checks;
+  const isPdfText = cell.digitConfidence === 1;
+  if (paidCents === null || isPdfText || countPrints(rows.slice(cell.rowIndex + 1), cents) > 0) return false;
+  const isRoundCash = mayIncludeChange && paidCents % 100 === 0;
+  if (isRoundCash && paidCents > cents && paidCents - cents < MAX_CHANGE_CENTS) return false;
+  return (
+    cell.digitConfidence < MIN_CONTRADICTED_CONFIDENCE ||
+    isMisreadingOf(cents, paidCents) ||
+    countPrints(rows, paidCents) > 1 ||
+    cents < ((itemSumCents ?? 0) + adjustmentCents) / 2
+  );
+}
+
 function chooseUnconfirmedAmount(rows: Row[], totals: PrintedAmount[], checks: AmountChecks): number | null {
   const { paidCents, adjustmentCents, itemSumCents, mayIncludeChange } = checks;
   const total = maxBy(totals, ({ cell }) => cell.rowIndex);
@@ -52,28 +82,40 @@ function chooseUnconfirmedAmount(rows: Row[], totals: PrintedAmount[], checks: A
     const isPaymentRepeated = paidCents !== null && !mayIncludeChange && countPrints(rows, paidCents) > 1;
     return isPaymentRepeated ? paidCents : null;
   }
+  // The total may be the one before discounts and surcharges.
   if (adjustmentCents !== 0 && !containsPhrase(rows[total.cell.rowIndex]!, ['pagar', 'liquido'])) {
     const adjustedCents = total.cents + adjustmentCents;
-    const laterRows = rows.slice(total.cell.rowIndex + 1);
-    if (countPrints(laterRows, adjustedCents) > 0) return adjustedCents;
-    if (total.cents === itemSumCents) return null;
+    if (countPrints(rows.slice(total.cell.rowIndex + 1), adjustedCents) > 0) return adjustedCents;
+    if (total.cents === itemSumCents || adjustedCents < 0) return null;
   }
-  const isCashAboveTotal = mayIncludeChange && paidCents !== null && paidCents > total.cents && paidCents % 100 === 0;
-  const isContradicted = paidCents !== null && !isCashAboveTotal && countPrints(rows, total.cents) === 1;
-  const { digitConfidence } = total.cell;
-  const isDoubtful =
-    isContradicted &&
-    digitConfidence < 1 &&
-    (digitConfidence < MIN_CONTRADICTED_CONFIDENCE || isMisreadingOf(total.cents, paidCents));
-  return isDoubtful ? null : chooseUnanimousAmount(rows, totals);
+  return isContradictedByPayments(rows, total, checks) ? null : chooseUnanimousAmount(rows, totals);
 }
 
-/** Cross-checks the labelled totals of an NFC-e, SAT or ECF receipt against its payments, adjustments and items. */
-export function chooseTillAmount(rows: Row[], labelledTotals: PrintedAmount[]): number | null {
+function readTillFigures(rows: Row[], type: DocumentType): { totals: PrintedAmount[]; checks: AmountChecks } {
   const checks = calculateAmountChecks(rows);
-  const totals = labelledTotals.length > 0 ? labelledTotals : findDamagedTotals(rows);
-  const totalValues = totals.map(({ cents }) => cents);
-  const cents = findConfirmedAmount(totalValues, checks) ?? chooseUnconfirmedAmount(rows, totals, checks);
-  const isRecognizedText = totals.some(({ cell }) => cell.digitConfidence < 1);
-  return cents !== null && isRecognizedText && isRefutedByItems(cents, checks) ? null : cents;
+  const labelledTotals = findTotals(rows, type).filter(
+    ({ cell }) => !checks.paymentCells.includes(cell) || type === 'unknown',
+  );
+  return { totals: labelledTotals.length > 0 ? labelledTotals : findDamagedTotals(rows, checks), checks };
+}
+
+/** Curled paper moves the column of amounts against its labels. The right alignment makes total and payment agree. */
+function findRealignedAmount(rows: Row[], type: DocumentType): number | undefined {
+  for (const offset of COLUMN_OFFSETS) {
+    const { totals, checks } = readTillFigures(shearRows(rows, offset), type);
+    const total = totals.find(({ cents }) => cents === checks.paidCents);
+    if (total) return total.cents;
+  }
+  return undefined;
+}
+
+/** Cross-checks the total of an NFC-e, SAT or ECF receipt against its payments, adjustments and items. */
+export function chooseTillAmount(rows: Row[], type: DocumentType): number | null {
+  const { totals, checks } = readTillFigures(rows, type);
+  const isOcrText = rows.some((row) => row.cells.some((cell) => cell.digitConfidence < 1));
+  const cents =
+    findConfirmedAmount(totals, checks) ??
+    (isOcrText ? findRealignedAmount(rows, type) : undefined) ??
+    chooseUnconfirmedAmount(rows, totals, checks);
+  return cents !== null && isOcrText && isRefutedByItems(cents, checks) ? null : cents;
 }

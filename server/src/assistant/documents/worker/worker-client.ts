@@ -1,10 +1,10 @@
 import { type ChildProcess, fork } from 'node:child_process';
 import { once } from 'node:events';
 import { ApiError } from '../../../http/api-error.ts';
-import type { TextPage } from '../layout/text-box.ts';
-import type { WorkerRequest, WorkerResponse } from './worker-protocol.ts';
 
-export interface WorkerClientOptions {
+import type { WorkerResponse } from './worker-protocol.ts';
+
+interface WorkerClientOptions {
   moduleUrl: URL;
   /** Counted from the moment the worker is given the request, not from queueing. */
   timeoutMs: number;
@@ -12,8 +12,8 @@ export interface WorkerClientOptions {
   maxQueueLength: number;
 }
 
-export interface WorkerClient {
-  readPages(request: WorkerRequest): Promise<TextPage[]>;
+interface WorkerClient<Request> {
+  send<Result>(request: Request): Promise<Result>;
   close(): Promise<void>;
 }
 
@@ -30,7 +30,11 @@ function startWorker(moduleUrl: URL): ChildProcess {
 }
 
 /** Resolves with the worker's response; rejects when it exits, cannot be reached or exceeds `timeoutMs`. */
-async function sendRequest(worker: ChildProcess, request: WorkerRequest, timeoutMs: number): Promise<WorkerResponse> {
+async function sendRequest<Result>(
+  worker: ChildProcess,
+  request: object,
+  timeoutMs: number,
+): Promise<WorkerResponse<Result>> {
   const settled = new AbortController();
   const { signal } = settled;
   const timer = setTimeout(() => settled.abort(new Error(`No response within ${timeoutMs} ms`)), timeoutMs);
@@ -40,7 +44,7 @@ async function sendRequest(worker: ChildProcess, request: WorkerRequest, timeout
   try {
     worker.send(request);
     const [response] = await once(worker, 'message', { signal });
-    return response as WorkerResponse;
+    return response as WorkerResponse<Result>;
   } catch (error) {
     throw new ApiError('processing_failed', `The document worker failed: ${String(signal.reason ?? error)}`);
   } finally {
@@ -50,7 +54,11 @@ async function sendRequest(worker: ChildProcess, request: WorkerRequest, timeout
 }
 
 /** Runs requests one at a time in a child process, which starts on demand and is replaced after a crash or a hang. */
-export function createWorkerClient({ moduleUrl, timeoutMs, maxQueueLength }: WorkerClientOptions): WorkerClient {
+export function createWorkerClient<Request extends object>({
+  moduleUrl,
+  timeoutMs,
+  maxQueueLength,
+}: WorkerClientOptions): WorkerClient<Request> {
   let worker: ChildProcess | undefined;
   let queueTail: Promise<unknown> = Promise.resolve();
   let queueLength = 0;
@@ -61,25 +69,25 @@ export function createWorkerClient({ moduleUrl, timeoutMs, maxQueueLength }: Wor
     worker = undefined;
   }
 
-  async function runRequest(request: WorkerRequest): Promise<TextPage[]> {
+  async function runRequest<Result>(request: Request): Promise<Result> {
     if (isClosed) throw new ApiError('service_unavailable', 'The document reader is closed');
     // sendRequest reports a failed start or send; without a listener, a late one would end the API process.
     if (!worker?.connected) worker = startWorker(moduleUrl).on('error', () => undefined);
-    const response = await sendRequest(worker, request, timeoutMs).catch((error: unknown) => {
+    const response = await sendRequest<Result>(worker, request, timeoutMs).catch((error: unknown) => {
       stopWorker();
       throw error;
     });
     if ('errorCode' in response) throw new ApiError(response.errorCode, response.message);
-    return response.pages;
+    return response.result;
   }
 
   return {
-    async readPages(request) {
+    async send<Result>(request: Request): Promise<Result> {
       if (queueLength >= maxQueueLength) {
         throw new ApiError('queue_full', `The document queue already holds ${maxQueueLength} files`);
       }
       queueLength++;
-      const result = queueTail.then(() => runRequest(request)).finally(() => queueLength--);
+      const result = queueTail.then(() => runRequest<Result>(request)).finally(() => queueLength--);
       queueTail = result.catch(() => undefined);
       return result;
     },
