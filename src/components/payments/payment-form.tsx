@@ -27,20 +27,21 @@ export function PaymentForm({ balance, target, onDone }: PaymentFormProps): Reac
   const [paymentType, setPaymentType] = useState<PaymentType>(
     existing?.paymentType ?? (balance.receivedCents === 0 ? 'advance' : 'balance'),
   );
-  const [quickAmounts] = useState(() => (existing ? [] : listQuickAmounts()));
+  // Read once, so that the chips stay while the sheet closes after a save.
+  const [initialBalance] = useState(balance);
 
   function listQuickAmounts(): QuickAmount[] {
-    const advances = listAdvanceOptions(balance).map(({ fraction, amountCents }) => ({
+    const advances = listAdvanceOptions(initialBalance).map(({ fraction, amountCents }) => ({
       label: formatPercent(fraction, language),
       amountCents,
       onSelect: () => setPaymentType('advance'),
     }));
     const remainder = {
-      label: t(balance.receivedCents === 0 ? 'payments.form.wholeFreight' : 'payments.form.remainder'),
-      amountCents: balance.outstandingCents,
+      label: t(initialBalance.receivedCents === 0 ? 'payments.form.wholeFreight' : 'payments.form.remainder'),
+      amountCents: initialBalance.outstandingCents,
       onSelect: () => setPaymentType('balance'),
     };
-    return balance.outstandingCents > 0 ? [...advances, remainder] : [];
+    return initialBalance.outstandingCents > 0 ? [...advances, remainder] : [];
   }
 
   function savePayment(transfer: Transfer, changes: Partial<Transfer>): void {
@@ -69,7 +70,7 @@ export function PaymentForm({ balance, target, onDone }: PaymentFormProps): Reac
       />
       <TransferForm
         initialTransfer={initialTransfer}
-        quickAmounts={quickAmounts}
+        quickAmounts={existing ? [] : listQuickAmounts()}
         onSave={savePayment}
         onDelete={existing && deletePayment}
       />

@@ -23,6 +23,16 @@ it('shows the empty state once the last trip is marked as paid', async () => {
   expect(screen.getByText('Ninguém está devendo')).toBeOnTheScreen();
 });
 
+it('marks one trip on a double tap, although the next row takes its position', async () => {
+  const secondTrip = buildFinishedTrip({ id: 'trip-2', clientId: 'client-1', destName: 'Sinop, MT' });
+  await renderApp('/receivables', { records: { ...records, trip: [...records.trip, secondTrip] } });
+
+  await pressControl('Recebi: Sorriso → Santos');
+  await pressControl('Recebi: Sorriso → Sinop');
+
+  expect(screen.getByTestId('receivables-total')).toHaveTextContent('R$ 5.000,00');
+});
+
 it('restores the balance on Undo', async () => {
   await renderApp('/receivables', { records });
   await pressControl('Recebi: Sorriso → Santos');

@@ -22,18 +22,8 @@ export interface LineContext {
 export interface SettlementLine {
   title: string;
   detail: string;
-}
-
-/** null when today's rate and fuel no longer give `amountCents`, as after an edit that followed the closing. */
-function describeCommissionBasis(trip: Trip, amountCents: number, context: LineContext): string | null {
-  const { t, language, records, driver } = context;
-  const { baseCents, commissionCents } = calculateCommission(driver, trip, records.listTripEntries(trip.id));
-  if (commissionCents !== amountCents) return null;
-  return t(baseCents === trip.freightCents ? 'settlements.basis.gross' : 'settlements.basis.netOfFuel', {
-    rate: formatPercent(getCommissionFraction(driver), language, 2),
-    freight: formatMoney(trip.freightCents, language),
-    fuel: formatMoney(trip.freightCents - baseCents, language),
-  });
+  /** How a commission's base follows from the freight. */
+  formula?: string;
 }
 
 function createLine(title: string, timestamp: string, extra: string | null, context: LineContext): SettlementLine {
@@ -41,14 +31,34 @@ function createLine(title: string, timestamp: string, extra: string | null, cont
   return { title, detail: extra ? `${day} · ${extra}` : day };
 }
 
+/** Omits the basis when today's rate and fuel no longer give `amountCents`, as after an edit that followed the closing. */
+function describeCommission(trip: Trip, amountCents: number, context: LineContext): SettlementLine {
+  const { t, language, records, driver } = context;
+  const { baseCents, commissionCents } = calculateCommission(driver, trip, records.listTripEntries(trip.id));
+  const isBasisCurrent = commissionCents === amountCents;
+  const basis = t('settlements.basis.rate', {
+    rate: formatPercent(getCommissionFraction(driver), language, 2),
+    base: formatMoney(baseCents, language),
+  });
+  const line = createLine(
+    formatRouteName(trip),
+    trip.finishedAt ?? trip.updatedAt,
+    isBasisCurrent ? basis : null,
+    context,
+  );
+  if (!isBasisCurrent || baseCents === trip.freightCents) return line;
+  const formula = t('settlements.basis.netOfFuel', {
+    freight: formatMoney(trip.freightCents, language),
+    fuel: formatMoney(trip.freightCents - baseCents, language),
+  });
+  return { ...line, formula };
+}
+
 /** A closed settlement keeps the amount of an item whose record was deleted since. */
 export function describeItem({ type, sourceId, amountCents }: SettlementItem, context: LineContext): SettlementLine {
   const { t, records, getCategoryName } = context;
   const trip = type === 'commission' && records.getRecord('trip', sourceId);
-  if (trip && trip.finishedAt) {
-    const basis = describeCommissionBasis(trip, amountCents, context);
-    return createLine(formatRouteName(trip), trip.finishedAt, basis, context);
-  }
+  if (trip) return describeCommission(trip, amountCents, context);
   const entry = type === 'expense' && records.getRecord('entry', sourceId);
   if (entry)
     return createLine(getCategoryName(entry.categoryId), entry.occurredAt, entry.note || entry.placeName, context);

@@ -31,7 +31,7 @@ describe('open settlement', () => {
     const [[text]] = jest.mocked(services.sharing.shareText).mock.calls;
     expect(text.replaceAll('\u00a0', ' ').split('\n\n')).toEqual([
       '*Acerto: João Batista*\n1–31 jan 2027 · Em aberto',
-      '*Comissão: R$ 630,00*\n• Sorriso → Santos: R$ 630,00\n  10 jan · 9% de (R$ 10.000,00 − R$ 3.000,00 de diesel)',
+      '*Comissão: R$ 630,00*\n• Sorriso → Santos: R$ 630,00\n  10 jan · 9% de R$ 7.000,00\n  Frete R$ 10.000,00 − diesel R$ 3.000,00',
       '*Pago do bolso: R$ 200,00*\n• Alimentação: R$ 200,00\n  9 jan',
       '*Vales: −R$ 500,00*\n• Vale: −R$ 500,00\n  9 jan',
       '*A pagar ao motorista: R$ 330,00*',

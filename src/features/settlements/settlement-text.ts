@@ -16,8 +16,10 @@ function formatSection(type: SettlementItem['type'], allItems: SettlementItem[],
   const items = allItems.filter((item) => item.type === type);
   if (items.length === 0) return [];
   const lines = items.map((item) => {
-    const { title, detail } = describeItem(item, context);
-    return `• ${title}: ${formatMoney(getSignedItemCents(item), language)}\n  ${detail}`;
+    const { title, detail, formula } = describeItem(item, context);
+    return [`• ${title}: ${formatMoney(getSignedItemCents(item), language)}`, detail, formula]
+      .filter(Boolean)
+      .join('\n  ');
   });
   const total = formatMoney(sumSettlementItems(items).dueCents, language);
   return [[`*${t(`settlements.sections.${type}`)}: ${total}*`, ...lines].join('\n')];

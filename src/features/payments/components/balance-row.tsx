@@ -10,41 +10,52 @@ import { useTripDatesText } from '@/components/trips/use-trip-dates';
 import { Button } from '@/components/ui/button';
 import { PressableScale } from '@/components/ui/pressable-scale';
 import { Text } from '@/components/ui/text';
-import { useCommand } from '@/components/use-command';
+
 import { useDates } from '@/components/use-dates';
-import { markTripPaid } from '@/data/commands/payment-commands';
+
 import { isOverdue, type TripBalance } from '@/domain/payments';
 
-export function BalanceRow({ balance }: { balance: TripBalance }): ReactElement {
+interface BalanceRowProps {
+  balance: TripBalance;
+  onMarkPaid: (tripId: string) => void;
+}
+
+export function BalanceRow({ balance, onMarkPaid }: BalanceRowProps): ReactElement {
   const { t } = useTranslation();
-  const { runUndoableCommand } = useCommand();
+
   const { trip, outstandingCents } = balance;
   const datesText = useTripDatesText(trip);
   const dueDateText = useDueDateText(balance);
   const isLate = isOverdue(balance, useDates().todayKey);
 
   return (
-    <View className="flex-row items-center gap-3 py-3">
-      <PressableScale className="flex-1 gap-0.5" onPress={() => router.push(`/trips/${trip.id}`)}>
+    <View>
+      <PressableScale className="gap-1 py-3" onPress={() => router.push(`/trips/${trip.id}`)}>
         <View className="flex-row">
           <RouteTitle trip={trip} variant="body" />
         </View>
-        <MoneyText cents={outstandingCents} variant="heading" />
-        <Text variant="secondary" tone="muted">
-          {dueDateText === null ? datesText : `${datesText} · `}
-          <Text variant="secondary" tone={isLate ? 'negative' : 'muted'} className={isLate ? 'font-medium' : undefined}>
-            {dueDateText}
+        <View className="min-h-12 justify-center pr-28">
+          <MoneyText cents={outstandingCents} variant="heading" />
+          <Text variant="secondary" tone="muted">
+            {dueDateText === null ? datesText : `${datesText} · `}
+            <Text
+              variant="secondary"
+              tone={isLate ? 'negative' : 'muted'}
+              className={isLate ? 'font-medium' : undefined}
+            >
+              {dueDateText}
+            </Text>
           </Text>
-        </Text>
+        </View>
       </PressableScale>
       <Button
         variant="tinted"
         size="medium"
-        className="gap-1 px-3"
+        className="absolute right-0 bottom-3 gap-1 px-3"
         icon={Check}
         label={t('payments.receivables.markPaidShort')}
         aria-label={t('payments.receivables.markPaid', { route: formatRouteName(trip) })}
-        onPress={() => runUndoableCommand(t('payments.markedPaid'), (session) => markTripPaid(session, trip.id))}
+        onPress={() => onMarkPaid(trip.id)}
       />
     </View>
   );

@@ -5,6 +5,7 @@ import { ListCardSegment } from '@/components/ui/card';
 import { useBottomInset } from '@/components/ui/use-screen-insets';
 import type { ClientReceivables, Receivables, TripBalance } from '@/domain/payments';
 import { GUTTER } from '@/theme/layout';
+import { useMarkPaid } from '../use-mark-paid';
 import { BalanceRow } from './balance-row';
 import { ClientRow } from './client-row';
 import { ReceivablesSummary } from './receivables-summary';
@@ -23,7 +24,7 @@ function listClientItems(receivables: ClientReceivables): ListItem[] {
   ];
 }
 
-function renderItem({ item }: { item: ListItem }): ReactElement {
+function renderItem(item: ListItem, markPaid: (tripId: string) => void): ReactElement {
   return item.type === 'client' ? (
     <View className="pt-3">
       <ListCardSegment isFirst isLast={false}>
@@ -32,17 +33,18 @@ function renderItem({ item }: { item: ListItem }): ReactElement {
     </View>
   ) : (
     <ListCardSegment isFirst={false} isLast={item.isLast}>
-      <BalanceRow balance={item.balance} />
+      <BalanceRow balance={item.balance} onMarkPaid={markPaid} />
     </ListCardSegment>
   );
 }
 
 export function ReceivablesList({ receivables }: { receivables: Receivables }): ReactElement {
+  const markPaid = useMarkPaid();
   const items = useMemo(() => receivables.clients.flatMap(listClientItems), [receivables]);
   return (
     <FlashList
       data={items}
-      renderItem={renderItem}
+      renderItem={({ item }) => renderItem(item, markPaid)}
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}
       ListHeaderComponent={<ReceivablesSummary receivables={receivables} />}

@@ -26,8 +26,7 @@ export function ItemRow({ item, context, onEditCashAdvance }: ItemRowProps): Rea
   const entry = useRecord('entry', type === 'expense' ? sourceId : null);
   const cashAdvance = useRecord('cashAdvance', type === 'cashAdvance' ? sourceId : null);
   const source = trip ?? entry ?? cashAdvance;
-  const { title, detail } = describeItem(item, context);
-  const categoryId = type === 'commission' ? 'commission' : (entry?.categoryId ?? 'other');
+  const { title, detail, formula } = describeItem(item, context);
 
   function getPressHandler(): (() => void) | undefined {
     if (trip) return () => router.push(`/trips/${trip.id}`);
@@ -39,7 +38,8 @@ export function ItemRow({ item, context, onEditCashAdvance }: ItemRowProps): Rea
   const Container = onPress ? PressableScale : View;
   return (
     <Container accessible className="flex-row items-center gap-3 py-3" {...(onPress && { onPress })}>
-      <IconTile {...(type === 'cashAdvance' ? { icon: Banknote } : getCategoryAppearance(categoryId))} />
+      {type === 'expense' && <IconTile {...getCategoryAppearance(entry?.categoryId ?? 'other')} />}
+      {type === 'cashAdvance' && <IconTile icon={Banknote} />}
       <View className="flex-1">
         <View className="flex-row items-start gap-2">
           <Text variant="label" numberOfLines={3} className="flex-1">
@@ -53,6 +53,11 @@ export function ItemRow({ item, context, onEditCashAdvance }: ItemRowProps): Rea
           </Text>
           {source && <SyncMark record={source} />}
         </View>
+        {formula !== undefined && (
+          <Text variant="secondary" tone="muted">
+            {formula}
+          </Text>
+        )}
       </View>
     </Container>
   );

@@ -22,7 +22,7 @@ export function SettlementTitle({ driver, subtitle, trailing }: SettlementTitleP
     rate: formatPercent(fraction, language, 2),
   });
   return (
-    <View className="min-h-12 flex-row items-center gap-3">
+    <View className="min-h-12 flex-row flex-wrap items-center gap-x-3 gap-y-2">
       <View className="min-w-28 flex-1">
         <Text variant="heading" numberOfLines={2}>
           {driver.name}
