@@ -43,6 +43,7 @@ export function createMemoryFiles(): FileStorage {
     getFileUri: async (fileName) => (fileNames.has(fileName) ? `file:///documents/${fileName}` : null),
     getUploadPart: async (fileName) => (fileNames.has(fileName) ? new Blob([fileName]) : null),
     deleteFile: async (fileName) => void fileNames.delete(fileName),
+    deleteTemporaryFile: async () => {},
     async deleteDirectory(directoryName) {
       for (const fileName of fileNames) if (fileName.startsWith(`${directoryName}/`)) fileNames.delete(fileName);
     },

@@ -36,6 +36,7 @@ export const browserFileStorage: FileStorage = {
   },
   getUploadPart: async (fileName) => (await get<File>(fileName)) ?? null,
   deleteFile,
+  deleteTemporaryFile: async ({ uri }) => URL.revokeObjectURL(uri),
   async deleteDirectory(directoryName) {
     const fileNames = (await keys<string>()).filter((fileName) => fileName.startsWith(`${directoryName}/`));
     await Promise.all(fileNames.map(deleteFile));

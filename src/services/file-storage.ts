@@ -19,5 +19,7 @@ export interface FileStorage {
   /** A value to append to the FormData of an upload; null when the file does not exist. */
   getUploadPart(fileName: string): Promise<Blob | null>;
   deleteFile(fileName: string): Promise<void>;
+  /** For a file that must not wait for the system to clear its cache, such as a licence photo. */
+  deleteTemporaryFile(file: TemporaryFile): Promise<void>;
   deleteDirectory(directoryName: string): Promise<void>;
 }

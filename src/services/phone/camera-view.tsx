@@ -1,4 +1,5 @@
 import { CameraView as ExpoCameraView } from 'expo-camera';
+import { File } from 'expo-file-system';
 import { type ComponentType, type ReactElement, useImperativeHandle, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import type { CameraViewProps } from '../camera-view';
@@ -12,7 +13,8 @@ export function createCameraView(convertPhoto: PhotoConverter): ComponentType<Ca
       async takePhoto() {
         const picture = await cameraRef.current?.takePictureAsync();
         if (!picture) throw new Error('takePhoto requires a mounted camera');
-        return convertPhoto(picture.uri);
+        // The original may show a licence, and only the converted copy is tracked from here on.
+        return convertPhoto(picture.uri).finally(() => new File(picture.uri).delete());
       },
     }));
 

@@ -13,6 +13,15 @@ it('keeps an imported file after the cache is cleared', async () => {
   expect(await (await storage.getUploadPart('user-1/receipt.jpg')).bytes()).toEqual(BYTES);
 });
 
+it('deletes a temporary file', async () => {
+  const cachedFile = new File(Paths.cache, 'licence.jpg');
+  cachedFile.write(BYTES);
+
+  await storage.deleteTemporaryFile({ uri: cachedFile.uri, mime: 'image/jpeg', sizeBytes: 3 });
+
+  expect(cachedFile.exists).toBe(false);
+});
+
 it('gives no uri for a missing file', async () => {
   expect(await storage.getFileUri('user-1/missing.jpg')).toBeNull();
 });

@@ -28,6 +28,10 @@ export const documentFileStorage: FileStorage = {
   async deleteFile(fileName) {
     findFile(fileName)?.delete();
   },
+  async deleteTemporaryFile({ uri }) {
+    const file = new File(uri);
+    if (file.exists) file.delete();
+  },
   async deleteDirectory(directoryName) {
     const directory = new Directory(Paths.document, directoryName);
     if (directory.exists) directory.delete();
