@@ -19,16 +19,25 @@ interface ChipProps {
   isSelected?: boolean;
   icon?: LucideIcon;
   trailingIcon?: LucideIcon;
+  className?: string;
   onPress: () => void;
 }
 
-export function Chip({ label, accessibilityLabel, isSelected, icon, trailingIcon, onPress }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  accessibilityLabel,
+  isSelected,
+  icon,
+  trailingIcon,
+  className,
+  onPress,
+}: ChipProps): ReactElement {
   const tone = isSelected ? 'onAccent' : 'foreground';
   return (
     <PressableScale
       aria-label={accessibilityLabel ?? label}
       aria-selected={isSelected}
-      className={chipStyles({ isInSheet: use(IsInSheetContext), isSelected })}
+      className={chipStyles({ isInSheet: use(IsInSheetContext), isSelected, className })}
       onPress={onPress}
     >
       {icon && <Icon icon={icon} color={tone} size={18} />}

@@ -2,14 +2,15 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useAccount } from '@/data/hooks/use-session';
 
+const REGISTRY_ROUTES = ['trucks', 'trailers', 'clients', 'drivers', 'categories'].flatMap((section) =>
+  ['index', 'new', '[id]/edit'].map((page) => `registry/${section}/${page}`),
+);
+
 /** Routes that a driver cannot open, by a deep link either. */
 const OWNER_ROUTES: string[] = [
-  'registry/trucks/new',
-  'registry/trucks/[id]/edit',
-  'registry/trailers/new',
-  'registry/trailers/[id]/edit',
-  'registry/clients/new',
-  'registry/clients/[id]/edit',
+  'registry/index',
+  'registry/drivers/[id]/index',
+  ...REGISTRY_ROUTES,
   'trips/new',
   'trips/[id]/edit',
   'receivables',

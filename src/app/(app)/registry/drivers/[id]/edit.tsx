@@ -1,0 +1,1 @@
+export { EditDriverScreen as default } from '@/features/registry/drivers/form/driver-form-screen';

@@ -1,0 +1,1 @@
+export { DriverProfileScreen as default } from '@/features/registry/drivers/profile/driver-profile-screen';

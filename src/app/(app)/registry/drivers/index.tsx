@@ -1,0 +1,1 @@
+export { DriverListScreen as default } from '@/features/registry/drivers/driver-list-screen';

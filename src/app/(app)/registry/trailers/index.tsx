@@ -1,0 +1,1 @@
+export { TrailerListScreen as default } from '@/features/registry/vehicles/vehicle-list-screens';

@@ -1,0 +1,1 @@
+export { TruckListScreen as default } from '@/features/registry/vehicles/vehicle-list-screens';
