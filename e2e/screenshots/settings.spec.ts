@@ -1,11 +1,9 @@
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { buildEntry, buildTruck } from '../../test/record-builders';
+import { clickButton } from '../support/account-steps';
 import { openApp, queueChanges } from '../support/fixtures';
 import { test } from '../support/screenshot-fixtures';
 import { createOwner, logInDemoUser, pushRecords } from '../support/test-users';
-
-const clickButton = (page: Page, name: string) =>
-  page.getByRole('button', { name }).filter({ visible: true }).last().click();
 
 test("owner's settings", async ({ page, t, captureScreen }) => {
   await openApp(page, await createOwner(), '/settings');
@@ -33,7 +31,7 @@ test("driver's settings", async ({ page, context, t, captureScreen }) => {
   await context.grantPermissions(['geolocation']);
   await openApp(page, await logInDemoUser('carlos'), '/account');
   await expect(page.getByText(t('settings.sync.status.synced'))).toBeVisible();
-  await captureScreen('settings-driver', { height: 1_220 });
+  await captureScreen('settings-driver', { height: 1_280 });
 
   await clickButton(page, t('settings.deleteAccount.title'));
   await captureScreen('settings-delete-driver');

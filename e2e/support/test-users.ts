@@ -32,8 +32,12 @@ export async function createOwner({ name = 'João Batista', pro = false } = {}):
 }
 
 /** The demo accounts are shared by all workers: look, but change nothing. */
-export async function logInDemoUser(name: 'joao' | 'marina' | 'carlos'): Promise<TestUser> {
-  const email = `${name}@trecho.test`;
+export function logInDemoUser(name: 'joao' | 'marina' | 'carlos'): Promise<TestUser> {
+  return logInUser(`${name}@trecho.test`);
+}
+
+/** A new session, as another phone would have. */
+export async function logInUser(email: string): Promise<TestUser> {
   const { token, user } = await callApi(null, 'POST', '/auth/login', { email, password: TEST_PASSWORD });
   return { token, email, driverId: user.driverId };
 }

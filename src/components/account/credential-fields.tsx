@@ -28,7 +28,6 @@ export function EmailField(props: FieldProps): ReactElement {
   return (
     <FormTextField
       label={t('auth.fields.email')}
-      placeholder={t('auth.fields.emailPlaceholder')}
       inputMode="email"
       autoComplete="email"
       // iOS pairs a saved password only with a `username` field.

@@ -2,11 +2,15 @@ import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { useServices } from '@/services/services';
 
-interface Request<Input> {
+export interface RequestState {
+  isPending: boolean;
+  isSuccess: boolean;
+  error: Error | null;
+}
+
+interface Request<Input> extends RequestState {
   /** Ignored while a call is in progress, so that a double tap or the return key sends one request. */
   send(input: Input): void;
-  isPending: boolean;
-  error: Error | null;
   clearError(): void;
 }
 
@@ -17,7 +21,7 @@ export function useRequest<Input = void, Output = void>(
 ): Request<Input> {
   const { haptics } = useServices();
   const isSendingRef = useRef(false);
-  const { mutate, isPending, error, reset } = useMutation({
+  const { mutate, isPending, isSuccess, error, reset } = useMutation({
     mutationFn: call,
     onError: () => haptics.playFeedback('error'),
     onSettled: () => void (isSendingRef.current = false),
@@ -29,5 +33,5 @@ export function useRequest<Input = void, Output = void>(
     mutate(input, { onSuccess });
   }
 
-  return { send, isPending, error, clearError: reset };
+  return { send, isPending, isSuccess, error, clearError: reset };
 }

@@ -1,6 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
-import type { Account } from '@/domain/records';
 import type { KeyValueStore } from '@/services/key-value-storage';
 import { readJson, writeJson } from '../storage/json-values';
 import { eraseUserStores, openUserStore } from '../storage/user-stores';
@@ -60,7 +59,7 @@ export class SessionLifecycle {
     if (this.current?.session !== session) return;
     const previousAccount = session.getAccount();
     const stored = { ...this.current.stored, account: previousAccount, ...changes };
-    if (stored.account.user.ownerId !== previousAccount.user.ownerId) return this.reopenInFleet(stored.account);
+    if (stored.account.user.ownerId !== previousAccount.user.ownerId) return this.reopenInFleet(stored);
 
     writeJson(this.deviceStore, SESSION_KEY, stored);
     this.current.stored = stored;
@@ -94,10 +93,10 @@ export class SessionLifecycle {
     await tokenStorage.deleteToken().catch(() => undefined);
   }
 
-  private reopenInFleet(account: Account): void {
+  private reopenInFleet(stored: StoredSession): void {
     this.current?.session.close();
-    openUserStore(this.dependencies.keyValueStorage, account.user.id, 'records').clearAll();
-    this.open({ account, hasInvite: false }, this.getToken());
+    openUserStore(this.dependencies.keyValueStorage, stored.account.user.id, 'records').clearAll();
+    this.open({ ...stored, hasInvite: false }, this.getToken());
   }
 
   private open(stored: StoredSession, token: string | null): void {

@@ -7,6 +7,7 @@ import { RequestErrorBanner } from '@/components/account/request-error-banner';
 import { useRequest } from '@/components/account/use-request';
 import { Button } from '@/components/ui/button';
 import { FieldMessage } from '@/components/ui/field-message';
+import { Text } from '@/components/ui/text';
 import { useSessionController } from '@/data/hooks/use-session';
 import { getDeviceTimeZone } from '@/i18n/device-time-zone';
 import { useLanguage } from '@/i18n/use-language';
@@ -55,7 +56,6 @@ export function CodeScreen(): ReactElement {
   if (email === '') return <Redirect href="/welcome" />;
   const isCodeInvalid = hasApiErrorCode(verification.error, 'invalid_code');
   const idleHint = t(isResent ? 'auth.code.resent' : 'auth.code.hint');
-  const isWaiting = remainingSeconds > 0;
 
   return (
     <AuthScreen title={t('auth.code.title')} message={t('auth.code.message', { email })}>
@@ -67,14 +67,18 @@ export function CodeScreen(): ReactElement {
       />
       {!isCodeInvalid && <RequestErrorBanner error={verification.error} onRetry={() => verification.send(code)} />}
       <RequestErrorBanner error={resend.error} onRetry={() => resend.send()} />
-      <Button
-        variant="surface"
-        size="medium"
-        label={isWaiting ? t('auth.code.resendIn', { seconds: remainingSeconds }) : t('auth.code.resend')}
-        disabled={isWaiting}
-        isLoading={resend.isPending}
-        onPress={() => resend.send()}
-      />
+      {remainingSeconds > 0 ? (
+        <Text variant="secondary" tone="muted" className="px-1 tabular-nums">
+          {t('auth.code.resendIn', { seconds: remainingSeconds })}
+        </Text>
+      ) : (
+        <Button
+          variant="surface"
+          label={t('auth.code.resend')}
+          isLoading={resend.isPending}
+          onPress={() => resend.send()}
+        />
+      )}
     </AuthScreen>
   );
 }

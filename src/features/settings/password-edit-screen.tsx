@@ -5,16 +5,11 @@ import * as z from 'zod/mini';
 import { hasApiErrorCode } from '@/api/api-error';
 import { PasswordField } from '@/components/account/credential-fields';
 import { createCurrentPasswordSchema, createNewPasswordSchema } from '@/components/account/credential-schemas';
-import { RequestErrorBanner } from '@/components/account/request-error-banner';
 import { useRequest } from '@/components/account/use-request';
 import { useAppForm, useFormBehavior, useSchemaContext } from '@/components/form/use-app-form';
-import { useLeaveGuard } from '@/components/form/use-leave-guard';
-import { Button } from '@/components/ui/button';
-import { Screen } from '@/components/ui/screen';
-import { StackHeader } from '@/components/ui/screen-header';
-import { showSnackbar } from '@/components/ui/snackbar';
 import { Text } from '@/components/ui/text';
 import { useAccount, useSessionController } from '@/data/hooks/use-session';
+import { AccountFormScreen } from './components/account-form-screen';
 
 export function PasswordEditScreen(): ReactElement {
   const { t } = useTranslation();
@@ -22,10 +17,7 @@ export function PasswordEditScreen(): ReactElement {
   // Fixed at opening, so that the form does not gain a field while it closes.
   const [hasPassword] = useState(useAccount().user.hasPassword);
   const newPasswordRef = useRef<TextInput>(null);
-  const request = useRequest(useSessionController().updateAccount, (): void => {
-    leaveForm();
-    showSnackbar({ message: t('settings.password.saved') });
-  });
+  const request = useRequest(useSessionController().updateAccount);
   const form = useAppForm({
     ...useFormBehavior(),
     defaultValues: { currentPassword: '', password: '' },
@@ -37,19 +29,16 @@ export function PasswordEditScreen(): ReactElement {
     },
     onSubmit: ({ value }) => request.send(value),
   });
-  const leaveForm = useLeaveGuard(form);
   const submitForm = (): void => void form.handleSubmit();
   const errorMessage = hasApiErrorCode(request.error, 'invalid_credentials') ? t('settings.password.wrong') : undefined;
 
   return (
-    <Screen
-      header={<StackHeader isForm title={t(hasPassword ? 'settings.password.change' : 'settings.password.create')} />}
-      footer={
-        <>
-          <RequestErrorBanner error={request.error} message={errorMessage} onRetry={submitForm} />
-          <Button label={t('common.save')} isLoading={request.isPending} onPress={submitForm} />
-        </>
-      }
+    <AccountFormScreen
+      title={t(hasPassword ? 'settings.password.change' : 'settings.password.create')}
+      form={form}
+      request={request}
+      savedMessage={t('settings.password.saved')}
+      errorMessage={errorMessage}
     >
       {hasPassword && (
         <form.AppField name="currentPassword">
@@ -72,6 +61,6 @@ export function PasswordEditScreen(): ReactElement {
       <Text tone="muted" className="px-1">
         {t('settings.password.effect')}
       </Text>
-    </Screen>
+    </AccountFormScreen>
   );
 }

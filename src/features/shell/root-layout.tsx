@@ -39,6 +39,7 @@ export function RootLayout(): ReactElement | null {
               <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
                 <Stack.Protected guard={isSignedIn}>
                   <Stack.Screen name="(app)" />
+                  <Stack.Screen name="+not-found" />
                 </Stack.Protected>
                 <Stack.Protected guard={!isSignedIn}>
                   <Stack.Screen name="(auth)" />

@@ -25,7 +25,7 @@ export function WelcomeHero(): ReactElement {
       accessible
       role="img"
       aria-label={t('auth.welcome.hero.label')}
-      className="grow overflow-hidden rounded-sheet bg-accent-tint"
+      className="grow overflow-hidden rounded-sheet bg-card"
     >
       <View className="-mb-6 min-h-32 grow">
         <View className="absolute inset-0">
@@ -38,7 +38,7 @@ export function WelcomeHero(): ReactElement {
           </Text>
         </View>
       </View>
-      <Card className="m-2.5 gap-2 px-4 py-3">
+      <Card className="m-2.5 gap-2 bg-inset px-4 py-3">
         <View>
           <Text variant="secondary" tone="muted">
             {t('auth.welcome.hero.profit')}

@@ -48,7 +48,7 @@ export function OfferPicker({ offersQuery, selectedOffer, onSelect }: OfferPicke
             <Text variant="secondary" tone={isSelected ? 'accent' : 'muted'} className="font-semibold">
               {t(`plan.offers.${offer.period}`)}
             </Text>
-            <MoneyText cents={offer.priceCents} variant="subtitle" numberOfLines={1} adjustsFontSizeToFit />
+            <MoneyText cents={offer.priceCents} variant="heading" />
             <Text variant="secondary" tone={savingsCents > 0 ? 'positive' : 'muted'}>
               {savingsCents > 0
                 ? t('plan.offers.savings', { amount: formatMoney(savingsCents, language) })

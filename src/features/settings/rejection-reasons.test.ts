@@ -1,0 +1,17 @@
+import { getRejectionReason } from './rejection-reasons';
+
+it.each([
+  ['truck', 'plan_limit', 'archived', 'planLimit'],
+  ['entry', 'missing_parent', 'tripId', 'missingParent'],
+  ['entry', 'forbidden', 'tripId', 'reassigned'],
+  ['entry', 'forbidden', 'createdBy', 'forbidden'],
+  ['truck', 'invalid', 'plate', 'plate'],
+  ['entry', 'invalid', 'occurredAt', 'date'],
+  ['trip', 'invalid', 'truckId', 'reference'],
+  ['client', 'invalid', 'taxId', 'invalid'],
+  ['trip', 'invalid', 'deleted', 'inUse'],
+  ['attachment', 'invalid', 'storageKey', 'receipt'],
+  ['entry', 'invalid', undefined, 'invalid'],
+] as const)('explains a %s rejected as %s on %s by %s', (type, code, field, expectedReason) => {
+  expect(getRejectionReason({ type, rejection: { code, field } })).toBe(expectedReason);
+});
