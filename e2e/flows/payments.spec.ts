@@ -38,7 +38,7 @@ test('marking a trip as paid on two offline phones records the balance once', as
     await openApp(phone, owner, '/receivables');
     await expect(phone.getByTestId('receivables-total')).toHaveText('R$ 10.000,00');
     await disconnectPhone(phone);
-    await clickButton(phone, 'Recebi:');
+    await clickButton(phone, 'Já recebi:');
   }
 
   for (const phone of phones) await reconnectPhone(phone);

@@ -78,7 +78,8 @@ function createDatedItem(
 }
 
 function listDatedItems(driver: Driver, { trips, entries, cashAdvances }: SettlementRecords): DatedItem[] {
-  const entriesByTripId = groupBy(entries, (entry) => entry.tripId);
+  const fuelEntries = entries.filter((entry) => entry.categoryId === 'fuel');
+  const entriesByTripId = groupBy(fuelEntries, (entry) => entry.tripId);
   const commissions = trips.flatMap((trip) => {
     if (trip.driverId !== driver.id || trip.status !== 'finished' || trip.finishedAt === null) return [];
     const { commissionCents } = calculateCommission(driver, trip, entriesByTripId.get(trip.id) ?? []);

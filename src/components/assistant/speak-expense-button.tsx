@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { GUTTER } from '@/theme/layout';
 import { Button } from '../ui/button';
-import { HoldToRecord } from './hold-to-record';
+import { HOLD_BUTTON_PROPS, HoldToRecord } from './hold-to-record';
 import { RecordingMeter } from './recording-meter';
 import { showNotice, useSendMessage } from './use-send-message';
 import { useVoiceRecorder } from './use-voice-recorder';
@@ -15,7 +15,7 @@ import type { VoiceNote } from './voice-recorder';
  * Home's main button: a hold records and sends a voice message, and a tap opens the Assistant. It fills the rest of a
  * row, at whose start it must be: the meter spans the screen above it, clear of the finger.
  */
-export function SpeakExpenseButton(): ReactElement {
+export function SpeakExpenseButton({ size }: { size: 'large' | 'medium' }): ReactElement {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
   const { sendVoice } = useSendMessage(showNotice);
@@ -37,6 +37,7 @@ export function SpeakExpenseButton(): ReactElement {
       )}
       <HoldToRecord recorder={recorder} testId="speak-expense">
         <Button
+          {...HOLD_BUTTON_PROPS}
           icon={Mic}
           label={t(mode ? 'assistant.voice.listening' : 'assistant.voice.speak')}
           accessibilityHint={t('assistant.voice.speakHint')}

@@ -18,7 +18,7 @@ it('says how long a balance is overdue', async () => {
 it('shows the empty state once the last trip is marked as paid', async () => {
   await renderApp('/receivables', { records });
 
-  await pressControl('Recebi: Sorriso → Santos');
+  await pressControl('Já recebi: Sorriso → Santos');
 
   expect(screen.getByText('Ninguém está devendo')).toBeOnTheScreen();
 });
@@ -27,15 +27,15 @@ it('marks one trip on a double tap, although the next row takes its position', a
   const secondTrip = buildFinishedTrip({ id: 'trip-2', clientId: 'client-1', destName: 'Sinop, MT' });
   await renderApp('/receivables', { records: { ...records, trip: [...records.trip, secondTrip] } });
 
-  await pressControl('Recebi: Sorriso → Santos');
-  await pressControl('Recebi: Sorriso → Sinop');
+  await pressControl('Já recebi: Sorriso → Santos');
+  await pressControl('Já recebi: Sorriso → Sinop');
 
   expect(screen.getByTestId('receivables-total')).toHaveTextContent('R$ 5.000,00');
 });
 
 it('restores the balance on Undo', async () => {
   await renderApp('/receivables', { records });
-  await pressControl('Recebi: Sorriso → Santos');
+  await pressControl('Já recebi: Sorriso → Santos');
 
   await pressControl('Desfazer');
 

@@ -15,7 +15,7 @@ export function ActionRow(): ReactElement {
   const size = useIsSmallScreen() ? 'medium' : 'large';
   return (
     <View className="z-20 flex-row items-center gap-1.5">
-      <SpeakExpenseButton />
+      <SpeakExpenseButton size={size} />
       <IconButton size={size} icon={Camera} label={t('home.actions.photo')} onPress={() => void sendReceiptPhoto()} />
       <IconButton size={size} icon={Plus} label={t('home.actions.add')} onPress={() => router.push('/entries/new')} />
     </View>

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import Check from 'lucide-react-native/icons/check';
+
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -51,8 +51,8 @@ export function BalanceRow({ balance, onMarkPaid }: BalanceRowProps): ReactEleme
       <Button
         variant="tinted"
         size="medium"
-        className="absolute right-0 bottom-3 gap-1 px-3"
-        icon={Check}
+        className="absolute right-0 bottom-3 px-3.5"
+
         label={t('payments.receivables.markPaidShort')}
         aria-label={t('payments.receivables.markPaid', { route: formatRouteName(trip) })}
         onPress={() => onMarkPaid(trip.id)}
