@@ -1,11 +1,18 @@
 import { buildActiveTrip, buildEntry, buildFinishedTrip } from '@test/record-builders';
 import {
+  calculateFleetFuelEconomy,
   calculateFuelAmountCents,
   calculatePricePerLiter,
   calculateTripFuelEconomy,
   calculateTruckFuelEconomy,
 } from './fuel-economy';
-import { createCustomPeriod } from './periods';
+import { createCustomPeriod, isInPeriod } from './periods';
+
+function measurePeriod(trips, entries, period) {
+  const periodEntries = entries.filter(({ occurredAt }) => isInPeriod(occurredAt, period));
+  const listTripEntries = (tripId) => entries.filter((entry) => entry.tripId === tripId);
+  return calculateFleetFuelEconomy(trips, period, periodEntries, listTripEntries).get('truck-1');
+}
 
 /** One refuelling a day. A reading makes it a full tank. */
 function measureTruck(refuellings, period = undefined) {
@@ -18,7 +25,10 @@ function measureTruck(refuellings, period = undefined) {
       occurredAt: `2027-01-0${index + 1}T12:00:00.000Z`,
     }),
   );
-  return calculateTruckFuelEconomy('truck-1', [], entries.reverse(), period);
+  entries.reverse();
+  return period
+    ? measurePeriod([buildFinishedTrip()], entries, period)
+    : calculateTruckFuelEconomy('truck-1', [], entries);
 }
 
 it('gives 2.2 km/L for a full tank, 200 L partial and 300 L full after 1,100 km', () => {
@@ -93,7 +103,7 @@ it('gives the price per litre to three decimals', () => {
 });
 
 it('counts only the full tanks dated in the period', () => {
-  const period = createCustomPeriod('2027-01-02', '2027-01-03', 'UTC');
+  const period = createCustomPeriod('2027-01-02', '2027-01-31', 'UTC');
   expect(
     measureTruck(
       [
@@ -110,5 +120,5 @@ it("approximates a period with its trips' whole litres, also those dated after i
   const trips = [buildFinishedTrip({ drivenKm: 600 })];
   const entries = [buildEntry({ tripId: 'trip-1', liters: 300, occurredAt: '2027-01-10T12:00:00.000Z' })];
   const period = createCustomPeriod('2027-01-01', '2027-01-08', 'UTC');
-  expect(calculateTruckFuelEconomy('truck-1', trips, entries, period).kmPerLiter).toBe(2);
+  expect(measurePeriod(trips, entries, period).kmPerLiter).toBe(2);
 });

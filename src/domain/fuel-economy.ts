@@ -1,5 +1,5 @@
 import { groupBy } from './group-by';
-import { isInPeriod, type Period } from './periods';
+import type { Period } from './periods';
 import type { Entry, Trip } from './records';
 import { compareStrings } from './text-folding';
 import { listReportTrips } from './trip-reports';
@@ -18,6 +18,12 @@ export interface FuelEconomy extends Consumption {
   kmPerLiter: number;
   /** True when it is trip km ÷ trip litres, which ignores the fuel in the tank at either end. */
   isApproximate: boolean;
+}
+
+type TripEntryLister = (tripId: string) => readonly Entry[];
+
+function isFuelEntry(entry: Entry): boolean {
+  return entry.categoryId === 'fuel';
 }
 
 /** In reais, to three decimals. */
@@ -48,30 +54,29 @@ function listFullTankIntervals(fuelEntries: readonly Entry[]): Consumption[] {
   return intervals.filter(({ km, liters }) => km >= liters * MIN_KM_PER_LITER && km <= liters * MAX_KM_PER_LITER);
 }
 
-function listTripConsumptions(trips: readonly Trip[], fuelEntries: readonly Entry[]): Consumption[] {
-  const entriesByTripId = groupBy(fuelEntries, (entry) => entry.tripId);
+function listTripConsumptions(trips: readonly Trip[], listTripEntries: TripEntryLister): Consumption[] {
   return (
     trips
       // A trip that was neither driven nor finished has only a planned route, whose km say nothing about its fuel.
       .filter((trip) => trip.drivenKm > 0 || trip.status === 'finished')
       .map((trip) => ({
         km: getTripKm(trip),
-        liters: (entriesByTripId.get(trip.id) ?? []).reduce((sum, entry) => sum + (entry.liters ?? 0), 0),
+        liters: listTripEntries(trip.id)
+          .filter(isFuelEntry)
+          .reduce((sum, entry) => sum + (entry.liters ?? 0), 0),
       }))
       .filter(({ km, liters }) => km > 0 && liters > 0)
   );
 }
 
 function calculateFuelEconomy(
-  trips: readonly Trip[],
   fuelEntries: readonly Entry[],
-  period?: Period,
+  trips: readonly Trip[],
+  listTripEntries: TripEntryLister,
 ): FuelEconomy | null {
-  const periodEntries = period ? fuelEntries.filter(({ occurredAt }) => isInPeriod(occurredAt, period)) : fuelEntries;
-  const periodTrips = period ? listReportTrips(trips, period) : trips;
-  const intervals = listFullTankIntervals(periodEntries);
+  const intervals = listFullTankIntervals(fuelEntries);
   const isApproximate = intervals.length === 0;
-  const consumptions = isApproximate ? listTripConsumptions(periodTrips, fuelEntries) : intervals;
+  const consumptions = isApproximate ? listTripConsumptions(trips, listTripEntries) : intervals;
   if (consumptions.length === 0) return null;
   const km = consumptions.reduce((sum, consumption) => sum + consumption.km, 0);
   const liters = consumptions.reduce((sum, consumption) => sum + consumption.liters, 0);
@@ -79,31 +84,48 @@ function calculateFuelEconomy(
 }
 
 export function calculateTripFuelEconomy(trip: Trip, entries: readonly Entry[]): FuelEconomy | null {
-  return calculateFuelEconomy(
-    [trip],
-    entries.filter((entry) => entry.tripId === trip.id && entry.categoryId === 'fuel'),
+  const fuelEntries = entries.filter((entry) => entry.tripId === trip.id && isFuelEntry(entry));
+  return calculateFuelEconomy(fuelEntries, [trip], () => fuelEntries);
+}
+
+/** An entry's truck is its trip's; without a trip, its own `truckId`. */
+function groupFuelEntriesByTruck(
+  trips: readonly Trip[],
+  entries: readonly Entry[],
+): Map<string | null | undefined, Entry[]> {
+  const truckIdsByTripId = new Map(trips.map(({ id, truckId }) => [id, truckId]));
+  return groupBy(entries.filter(isFuelEntry), ({ tripId, truckId }) =>
+    tripId ? truckIdsByTripId.get(tripId) : truckId,
   );
 }
 
-/** Narrows the entries once before `calculateTruckFuelEconomy` is called for each truck of a fleet. */
-export function listFuelEntries(entries: readonly Entry[]): Entry[] {
-  return entries.filter((entry) => entry.categoryId === 'fuel');
-}
-
-/**
- * An entry's truck is its trip's; without a trip, its own `truckId`. With `period`, it counts the full tanks dated in
- * it or, lacking two of them, the whole trips that started in it.
- */
 export function calculateTruckFuelEconomy(
   truckId: string,
   trips: readonly Trip[],
   entries: readonly Entry[],
-  period?: Period,
 ): FuelEconomy | null {
+  const fuelEntries = groupFuelEntriesByTruck(trips, entries).get(truckId) ?? [];
+  const entriesByTripId = groupBy(fuelEntries, (entry) => entry.tripId);
   const truckTrips = trips.filter((trip) => trip.truckId === truckId);
-  const tripIds = new Set(truckTrips.map((trip) => trip.id));
-  const fuelEntries = entries.filter(
-    (entry) => entry.categoryId === 'fuel' && (entry.tripId ? tripIds.has(entry.tripId) : entry.truckId === truckId),
+  return calculateFuelEconomy(fuelEntries, truckTrips, (tripId) => entriesByTripId.get(tripId) ?? []);
+}
+
+/**
+ * By the id of each truck in `period`'s report. It counts the full tanks among `periodEntries` or, lacking two of them,
+ * the whole trips of the report.
+ */
+export function calculateFleetFuelEconomy(
+  trips: readonly Trip[],
+  period: Period,
+  periodEntries: readonly Entry[],
+  listTripEntries: TripEntryLister,
+): Map<string, FuelEconomy | null> {
+  const entriesByTruckId = groupFuelEntriesByTruck(trips, periodEntries);
+  const tripsByTruckId = groupBy(listReportTrips(trips, period), (trip) => trip.truckId);
+  return new Map(
+    [...tripsByTruckId].map(([truckId, truckTrips]) => [
+      truckId,
+      calculateFuelEconomy(entriesByTruckId.get(truckId) ?? [], truckTrips, listTripEntries),
+    ]),
   );
-  return calculateFuelEconomy(truckTrips, fuelEntries, period);
 }

@@ -1,5 +1,5 @@
 import { groupBy } from './group-by';
-import type { Totals } from './period-totals';
+import { sumEntries, type Totals } from './period-totals';
 import { isInPeriod, type Period } from './periods';
 import type { Entry, Trip } from './records';
 import { calculateCostPerKmCents, getTripKm } from './trip-totals';
@@ -45,6 +45,11 @@ export function calculateTripResults(trips: readonly Trip[], entries: readonly E
     else result.expenseCents += entry.amountCents;
   }
   return results;
+}
+
+/** As `calculateTripResults`, without reading other trips' entries: `entryLists[index]` are those of `trips[index]`. */
+export function sumEntriesByTrip(trips: readonly Trip[], entryLists: readonly (readonly Entry[])[]): TripResult[] {
+  return trips.map((trip, index) => ({ trip, ...sumEntries(entryLists[index] ?? []) }));
 }
 
 /** The trips that a period's report counts: those that started in it and were not cancelled. */

@@ -42,9 +42,9 @@ export function StatTile({ label, value, valueTone, icon, iconColor, onPress }: 
 export function StatTileRow({ children }: { children: ReactNode }): ReactElement {
   const tiles = Children.toArray(children) as ReactElement[];
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View className="-m-1 flex-row flex-wrap">
       {tiles.map((tile) => (
-        <View key={tile.key} className={tiles.length > 2 ? 'min-w-[28%] grow' : 'min-w-[47%] grow'}>
+        <View key={tile.key} className={tiles.length > 2 ? 'min-w-[30%] grow p-1' : 'min-w-[49.8%] grow p-1'}>
           {tile}
         </View>
       ))}

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import { type ReactElement, useDeferredValue, useMemo } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FirstLoad, useIsFirstLoad } from '@/components/first-load';
 import { SyncBanner } from '@/components/sync-banner';
@@ -14,6 +14,7 @@ import { FilterBar } from './components/filter-bar';
 import { HistoryList } from './components/history-list';
 import { NoMatches } from './components/no-matches';
 import { ShownTotal } from './components/shown-total';
+import { useDebouncedQuery } from './use-debounced-query';
 import { useEntrySearch } from './use-entry-search';
 import { useHistoryCriteria } from './use-history-criteria';
 
@@ -45,9 +46,8 @@ export function HistoryScreen(): ReactElement {
   const { t } = useTranslation();
   const allEntries = useAllEntries();
   const { query, setQuery, filters, setFilters } = useHistoryCriteria();
-  // The field shows each letter at once; the list follows, and skips queries that are already out of date.
-  const deferredQuery = useDeferredValue(query).trim();
-  const { matches, buildIndex } = useEntrySearch(allEntries, deferredQuery);
+  const debouncedQuery = useDebouncedQuery(query);
+  const { matches, buildIndex } = useEntrySearch(allEntries, debouncedQuery);
   const entries = useMemo(() => filterEntries(matches, filters), [matches, filters]);
   if (allEntries.length === 0) return <EmptyHistoryScreen />;
 
@@ -67,10 +67,11 @@ export function HistoryScreen(): ReactElement {
   return (
     <Screen header={header} isScrollable={entries.length === 0}>
       {entries.length > 0 ? (
-        <HistoryList entries={entries} criteriaKey={JSON.stringify([deferredQuery, filters])} />
+        // New criteria start from the top and the first page.
+        <HistoryList key={JSON.stringify([debouncedQuery, filters])} entries={entries} />
       ) : (
         <NoMatches
-          query={deferredQuery}
+          query={debouncedQuery}
           isCausedByFilters={matches.length > 0}
           onClearQuery={() => setQuery('')}
           onClearFilters={() => setFilters({})}

@@ -59,7 +59,7 @@ it("opens the trips that add up to a route's profit, on the free tier", async ()
   await renderApp('/reports', { records: RECORDS });
   await selectTab('Rotas');
 
-  await pressButton(/Sorriso para Santos.*3\.800,00/);
+  await pressButton(/Sorriso para Santos/);
 
   expect(screen.getByTestId('trips-profit')).toHaveTextContent('R$ 3.800,00');
   expect(screen.getByTestId('trip-card')).toHaveTextContent(/3\.800,00/);

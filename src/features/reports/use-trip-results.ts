@@ -1,12 +1,16 @@
 import { useMemo } from 'react';
-import { useAllEntries } from '@/data/hooks/use-entries';
-import { useRecords } from '@/data/hooks/use-records';
+import { useShallow } from 'zustand/react/shallow';
+import { useRecords, useRecordSelector } from '@/data/hooks/use-records';
+import type { RecordStore } from '@/data/records/record-store';
 import type { Period } from '@/domain/periods';
-import { calculateTripResults, listReportTrips, type TripResult } from '@/domain/trip-reports';
+import { listReportTrips, sumEntriesByTrip, type TripResult } from '@/domain/trip-reports';
 
 /** The whole totals of the trips that `period`'s report counts. `period` must keep its identity between renders. */
 export function useTripResults(period: Period): TripResult[] {
-  const trips = useRecords('trip');
-  const entries = useAllEntries();
-  return useMemo(() => calculateTripResults(listReportTrips(trips, period), entries), [trips, entries, period]);
+  const allTrips = useRecords('trip');
+  const trips = useMemo(() => listReportTrips(allTrips, period), [allTrips, period]);
+  const entryLists = useRecordSelector(
+    useShallow((records: RecordStore) => trips.map(({ id }) => records.listTripEntries(id))),
+  );
+  return useMemo(() => sumEntriesByTrip(trips, entryLists), [trips, entryLists]);
 }

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { memo, type ReactElement, useMemo, useState } from 'react';
 import { EntryRow } from '@/components/entry-row';
 import { ListCardSegment } from '@/components/ui/card';
 import { useDates } from '@/components/use-dates';
@@ -7,12 +7,6 @@ import type { Entry } from '@/domain/records';
 import { CARD_GAP, GUTTER } from '@/theme/layout';
 import { FIRST_PAGE_ENTRY_COUNT, type HistoryRow, listHistoryRows } from '../history-rows';
 import { DayHeader } from './day-header';
-
-interface HistoryListProps {
-  entries: readonly Entry[];
-  /** Identifies the search text and the filters. When it changes, the list returns to its first page and its top. */
-  criteriaKey: string;
-}
 
 function renderRow({ item }: { item: HistoryRow }): ReactElement {
   if (item.type === 'day') return <DayHeader dayKey={item.dayKey} totalCents={item.totalCents} />;
@@ -24,24 +18,17 @@ function renderRow({ item }: { item: HistoryRow }): ReactElement {
 }
 
 /** FlashList lays out every item that it is given, so it gets a first page that doubles as the user nears its end. */
-export const HistoryList = memo(function HistoryList({ entries, criteriaKey }: HistoryListProps): ReactElement {
+export const HistoryList = memo(function HistoryList({ entries }: { entries: readonly Entry[] }): ReactElement {
   const { timeZone } = useDates();
-  const listRef = useRef<FlashListRef<HistoryRow>>(null);
-  const [page, setPage] = useState({ criteriaKey, entryLimit: FIRST_PAGE_ENTRY_COUNT });
-  if (page.criteriaKey !== criteriaKey) setPage({ criteriaKey, entryLimit: FIRST_PAGE_ENTRY_COUNT });
-  const rows = useMemo(() => listHistoryRows(entries, timeZone, page.entryLimit), [entries, timeZone, page]);
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [criteriaKey]);
+  const [entryLimit, setEntryLimit] = useState(FIRST_PAGE_ENTRY_COUNT);
+  const rows = useMemo(() => listHistoryRows(entries, timeZone, entryLimit), [entries, timeZone, entryLimit]);
 
   function extendPage(): void {
-    if (page.entryLimit < entries.length) setPage({ criteriaKey, entryLimit: rows.length * 2 });
+    if (entryLimit < entries.length) setEntryLimit(rows.length * 2);
   }
 
   return (
     <FlashList
-      ref={listRef}
       testID="history-list"
       data={rows}
       renderItem={renderRow}

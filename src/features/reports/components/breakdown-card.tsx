@@ -1,10 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MoneyText } from '@/components/money-text';
 import { RouteTitle } from '@/components/route-title';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
+import type { FuelEconomy } from '@/domain/fuel-economy';
 import { formatMoney } from '@/domain/money';
 import { formatKm, formatPercent } from '@/domain/numbers';
 import type { Period } from '@/domain/periods';
@@ -12,21 +13,22 @@ import type { BreakdownRow } from '@/domain/trip-reports';
 import { useLanguage } from '@/i18n/use-language';
 import { openReportTrips, type ReportDimension } from '../report-trips-route';
 import { useGroupName } from '../use-group-name';
+import { FuelEconomyBadge } from './fuel-economy-badge';
 import { ProfitBar } from './profit-bar';
 
 interface BreakdownCardProps {
   period: Period;
   dimension: ReportDimension;
   row: BreakdownRow;
-  /** The size of the largest profit or loss in the list, whose bar has the full width. */
-  maxCents: number;
-  badge?: ReactNode;
+  fuelEconomy?: FuelEconomy | null;
 }
 
-export function BreakdownCard({ period, dimension, row, maxCents, badge }: BreakdownCardProps): ReactElement {
+export function BreakdownCard({ period, dimension, row, fuelEconomy }: BreakdownCardProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { trips, km, costPerKmCents, profitCents, revenueCents } = row;
+  const { trips, km, costPerKmCents, profitCents, revenueCents, expenseCents } = row;
+  // The share of the billing that was left over or, for a loss, the share of the expenses that it did not cover.
+  const fraction = Math.abs(profitCents) / Math.max(revenueCents, expenseCents, 1);
   const name = useGroupName(dimension, trips[0]);
   const details = [
     t('reports.tripCount', { count: trips.length }),
@@ -42,28 +44,28 @@ export function BreakdownCard({ period, dimension, row, maxCents, badge }: Break
       onPress={() => openReportTrips(period, { dimension, key: row.key })}
     >
       <View className="gap-0.5">
-        <View className="flex-row items-start gap-2">
+        <View className="flex-row flex-wrap items-start gap-x-2 gap-y-1">
           {dimension === 'route' && trips[0] ? (
             <RouteTitle trip={trips[0]} />
           ) : (
-            <Text variant="heading" numberOfLines={2} className="flex-1">
+            <Text variant="heading" numberOfLines={2} className="min-w-40 flex-1">
               {name}
             </Text>
           )}
-          {badge}
+          {fuelEconomy && <FuelEconomyBadge fuelEconomy={fuelEconomy} />}
         </View>
         <Text variant="secondary" tone="muted">
           {details.filter(Boolean).join(' · ')}
         </Text>
       </View>
-      <ProfitBar fraction={Math.abs(profitCents) / maxCents} color={profitCents < 0 ? 'negative' : 'accent'} />
-      <View className="flex-row flex-wrap items-baseline gap-x-3">
-        <Text variant="secondary" tone="muted">
+      <ProfitBar fraction={fraction} color={profitCents < 0 ? 'negative' : 'accent'} />
+      <View className="flex-row items-center gap-3">
+        <Text variant="secondary" tone="muted" className="flex-1">
           {profitCents > 0
-            ? t('reports.margin', { percent: formatPercent(profitCents / revenueCents, language), billing })
+            ? t('reports.margin', { percent: formatPercent(fraction, language), billing })
             : t('reports.billed', { billing })}
         </Text>
-        <MoneyText cents={profitCents} meaning="result" className="grow text-right" />
+        <MoneyText cents={profitCents} meaning="result" />
       </View>
     </Card>
   );

@@ -1,40 +1,40 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo } from 'react';
-import { useAllEntries } from '@/data/hooks/use-entries';
-import { listFuelEntries } from '@/domain/fuel-economy';
+import { usePeriodEntries } from '@/data/hooks/use-entries';
+import { useRecords } from '@/data/hooks/use-records';
+import { useUserSession } from '@/data/hooks/use-session';
+import { calculateFleetFuelEconomy } from '@/domain/fuel-economy';
 import type { Period } from '@/domain/periods';
-import { type BreakdownRow, calculateBreakdown, sumTripResults } from '@/domain/trip-reports';
+import type { Entry } from '@/domain/records';
+import { calculateBreakdown, sumTripResults } from '@/domain/trip-reports';
 import { GUTTER } from '@/theme/layout';
 import { openReportTrips, type ReportDimension } from '../report-trips-route';
 import { useTripResults } from '../use-trip-results';
 import { BreakdownCard } from './breakdown-card';
-import { FuelEconomyBadge } from './fuel-economy-badge';
 import { NoReportTrips } from './no-report-trips';
 import { TripTotalsCard } from './trip-totals-card';
 
 /** What was left over per route, truck or client, most profitable first. */
 export function BreakdownList({ period, dimension }: { period: Period; dimension: ReportDimension }): ReactElement {
+  const { records } = useUserSession();
+  const trips = useRecords('trip');
+  const periodEntries = usePeriodEntries(period);
   const results = useTripResults(period);
-  const entries = useAllEntries();
-  const isByTruck = dimension === 'truck';
-  const rows = useMemo(() => calculateBreakdown(results, dimension), [results, dimension]);
-  const fuelEntries = useMemo(() => (isByTruck ? listFuelEntries(entries) : []), [isByTruck, entries]);
-  const maxCents = Math.max(1, ...rows.map(({ profitCents }) => Math.abs(profitCents)));
 
-  function renderRow({ item: row }: { item: BreakdownRow }): ReactElement {
-    const badge = isByTruck && row.key && (
-      <FuelEconomyBadge truckId={row.key} period={period} fuelEntries={fuelEntries} />
-    );
-    return <BreakdownCard period={period} dimension={dimension} row={row} maxCents={maxCents} badge={badge} />;
-  }
+  const rows = useMemo(() => {
+    const listTripEntries = (tripId: string): readonly Entry[] => records.listTripEntries(tripId);
+    const economies =
+      dimension === 'truck' ? calculateFleetFuelEconomy(trips, period, periodEntries, listTripEntries) : null;
+    return calculateBreakdown(results, dimension).map((row) => ({ row, fuelEconomy: economies?.get(row.key ?? '') }));
+  }, [records, trips, periodEntries, results, period, dimension]);
 
   return (
     <FlashList
       // Another report starts from the top.
       key={`${dimension}/${period.start}/${period.end}`}
       data={rows}
-      renderItem={renderRow}
-      keyExtractor={({ key }) => String(key)}
+      renderItem={({ item }) => <BreakdownCard period={period} dimension={dimension} {...item} />}
+      keyExtractor={({ row }) => String(row.key)}
       maintainVisibleContentPosition={{ disabled: true }}
       showsVerticalScrollIndicator={false}
       contentContainerStyle={{ paddingHorizontal: GUTTER }}

@@ -45,7 +45,9 @@ export function CategoryCard({ period, categories }: { period: Period; categorie
         >
           <Icon {...getCategoryAppearance(categoryId)} size={20} />
           <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2 py-1">
-            <Text numberOfLines={2}>{getCategoryName(categoryId)}</Text>
+            <Text numberOfLines={1} className="max-w-full">
+              {getCategoryName(categoryId)}
+            </Text>
             <Text variant="secondary" tone="muted" className="tabular-nums">
               {(fraction < MIN_SHOWN_FRACTION ? '<' : '') +
                 formatPercent(Math.max(fraction, MIN_SHOWN_FRACTION), language)}

@@ -1,6 +1,6 @@
 import { type ReactElement, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { PressableScale } from '@/components/ui/pressable-scale';
 import { Text } from '@/components/ui/text';
@@ -11,11 +11,15 @@ import { formatMoney } from '@/domain/money';
 import { createMonthPeriod, type Period } from '@/domain/periods';
 import { calculateMonthlySeries, listChartMonthKeys, type MonthTotals } from '@/domain/report-summary';
 import { useLanguage } from '@/i18n/use-language';
+import { GUTTER } from '@/theme/layout';
 import { useThemeColors } from '@/theme/use-theme-colors';
+
+const VISIBLE_MONTH_COUNT = 6;
 
 // In dp.
 const CHART_HEIGHT = 96;
-const BAR_WIDTH = 16;
+const MIN_COLUMN_WIDTH = 48;
+const BAR_WIDTH = 15;
 const BAR_GAP = 3;
 const BAR_RADIUS = 5;
 const MIN_BAR_HEIGHT = 3;
@@ -32,6 +36,8 @@ function MonthColumn({ month, maxCents, isSelected, onPress }: MonthColumnProps)
   const { t } = useTranslation();
   const language = useLanguage();
   const colors = useThemeColors();
+  // A 320 dp screen has only 46 dp for each of six months.
+  const minWidth = Math.min(MIN_COLUMN_WIDTH, (useWindowDimensions().width - 2 * GUTTER) / VISIBLE_MONTH_COUNT);
   const label = t('reports.chartMonth', {
     month: `${formatMonthName(month.monthKey, language)} ${month.monthKey.slice(0, 4)}`,
     billing: formatMoney(month.revenueCents, language),
@@ -58,7 +64,8 @@ function MonthColumn({ month, maxCents, isSelected, onPress }: MonthColumnProps)
     <PressableScale
       aria-label={label}
       aria-selected={isSelected}
-      className="max-w-14 min-w-12 grow items-center gap-1"
+      className="max-w-14 grow items-center gap-1"
+      style={{ minWidth }}
       onPress={onPress}
     >
       <Svg width={2 * BAR_WIDTH + BAR_GAP} height={CHART_HEIGHT}>
@@ -87,7 +94,7 @@ function LegendItem({ label, swatchClassName }: { label: string; swatchClassName
   );
 }
 
-/** Billing and expenses by whole month. It spans its card's padding, and scrolls when 48 dp columns do not fit. */
+/** Billing and expenses by whole month. It spans its card's padding, and scrolls when the columns do not fit. */
 export function MonthChart({ period, onSelect }: { period: Period; onSelect: (period: Period) => void }): ReactElement {
   const { t } = useTranslation();
   const { timeZone, todayKey } = useDates();

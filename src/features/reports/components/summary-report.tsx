@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { HeroAmount } from '@/components/hero-amount';
 import { openHistory } from '@/components/open-history';
-import { usePeriodText } from '@/components/periods/use-period-text';
 import { ProfitChange } from '@/components/profit-change';
 import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -33,9 +32,8 @@ interface FigureProps {
 function ProfitFigure({ period, summary: { profitCents, entryCount } }: FigureProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const formatPeriodText = usePeriodText();
-  const periodText = period.monthKey ? formatMonthName(period.monthKey, language) : formatPeriodText(period);
-  const title = t(profitCents < 0 ? 'reports.loss' : 'reports.profit', { period: periodText });
+  const month = period.monthKey && formatMonthName(period.monthKey, language);
+  const title = t(`reports.${profitCents < 0 ? 'loss' : 'profit'}.${month ? 'month' : 'period'}`, { month });
   return (
     <View>
       <View className="z-10 min-h-6 flex-row items-center gap-2">
