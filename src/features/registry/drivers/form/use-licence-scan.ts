@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { ApiError } from '@/api/api-error';
 import { useRequest } from '@/components/account/use-request';
 import { capturePhoto } from '@/components/media/capture-photo';
@@ -34,29 +34,34 @@ async function readLicence(session: UserSession, photo: TemporaryFile): Promise<
 /** The photo stays in its temporary location only until it is read or replaced, or the form closes. */
 export function useLicenceScan(onRead: (fields: LicenceFields) => void): LicenceScan {
   const session = useUserSession();
-  const [photo, setPhoto] = useState<TemporaryFile | null>(null);
+  const photoRef = useRef<TemporaryFile | null>(null);
   const [fields, setFields] = useState<LicenceFields | null>(null);
+  const discardPhoto = useCallback(() => {
+    if (photoRef.current) void session.fileStorage.deleteTemporaryFile(photoRef.current);
+    photoRef.current = null;
+  }, [session]);
   const { send, isPending, error } = useRequest(
     (file: TemporaryFile) => readLicence(session, file),
     (readFields) => {
-      setPhoto(null);
+      discardPhoto();
       setFields(readFields);
       onRead(readFields);
     },
   );
 
-  useEffect(() => (photo ? () => void session.fileStorage.deleteTemporaryFile(photo) : undefined), [session, photo]);
+  useEffect(() => discardPhoto, [discardPhoto]);
 
   async function scanLicence(): Promise<void> {
     const capturedPhoto = await capturePhoto('licence');
     if (!capturedPhoto) return;
-    setPhoto(capturedPhoto);
+    discardPhoto();
+    photoRef.current = capturedPhoto;
     setFields(null);
     send(capturedPhoto);
   }
 
   function retryReading(): void {
-    if (photo) send(photo);
+    if (photoRef.current) send(photoRef.current);
   }
 
   return { isReading: isPending, error, fields, scanLicence, retryReading };
