@@ -55,7 +55,7 @@ test('a spoken expense takes two touches from Home and raises the fuel total of 
   await getButton(page, 'Confirmar').click();
 
   await page.goto('/trips/trip-1');
-  await expect(page.getByLabel(/^Combustível.*3\.620,00/)).toBeVisible();
+  await expect(page.getByText(/^Combustível\s*−R\$\s3\.620,00$/)).toBeVisible();
 });
 
 test('sliding away from the microphone cancels the recording', async ({ page }) => {

@@ -7,6 +7,9 @@ const HOLD_DELAY_MS = 250;
 /** In dp and in any direction, since the button can be at either edge of the screen. */
 const CANCEL_DISTANCE = 90;
 
+/** For the button inside `HoldToRecord`: a Pressable that has a long press does not report its release as a tap. */
+export const HOLD_BUTTON_PROPS = { delayLongPress: HOLD_DELAY_MS, onLongPress: (): void => {} };
+
 function createHoldGesture(recorder: VoiceRecorder, testId: string): PanGesture {
   return Gesture.Pan()
     .withTestId(testId)
@@ -22,7 +25,7 @@ function createHoldGesture(recorder: VoiceRecorder, testId: string): PanGesture 
 interface HoldToRecordProps {
   recorder: VoiceRecorder;
   testId: string;
-  /** A button, which still gets its taps. */
+  /** A button with `HOLD_BUTTON_PROPS`, which still gets its taps. */
   children: ReactNode;
 }
 

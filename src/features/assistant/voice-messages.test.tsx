@@ -1,6 +1,13 @@
 import { buildActiveTrip } from '@test/record-builders';
 import { renderApp } from '@test/render-app';
-import { advanceTime, createAssistantHandlers, layOutChat, pressButton, renderAssistant } from '@test/render-assistant';
+import {
+  advanceTime,
+  createAssistantHandlers,
+  layOutChat,
+  pressButton,
+  renderAssistant,
+  typeAndSend,
+} from '@test/render-assistant';
 import { act, screen } from 'expo-router/testing-library';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -28,6 +35,15 @@ describe('voice messages', () => {
     await recordByTaps();
 
     expect(screen.getByText('“Abasteci 620 reais”')).toBeOnTheScreen();
+  });
+
+  it('starts no recording on the second tap of a double tap on Send', async () => {
+    const { services } = await renderAssistant();
+    await typeAndSend();
+
+    await pressButton('Gravar áudio');
+
+    expect(services.audio.startRecording).not.toHaveBeenCalled();
   });
 
   it('plays a sent message', async () => {

@@ -7,7 +7,7 @@ import { type ReactElement, type Ref, useCallback, useEffect, useImperativeHandl
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type TextInput, View } from 'react-native';
 import { LIMITS } from '@/api/generated/limits';
-import { HoldToRecord } from '@/components/assistant/hold-to-record';
+import { HOLD_BUTTON_PROPS, HoldToRecord } from '@/components/assistant/hold-to-record';
 import { RecordingMeter } from '@/components/assistant/recording-meter';
 import { useSendMessage } from '@/components/assistant/use-send-message';
 import { useVoiceRecorder } from '@/components/assistant/use-voice-recorder';
@@ -17,6 +17,9 @@ import { MessageField } from './message-field';
 import { useNotice } from './use-notice';
 import { stopPlayback } from './use-playback';
 
+/** Send turns into the microphone, which the second tap of a double tap must not start. */
+const DOUBLE_TAP_MS = 400;
+
 export interface ComposerHandle {
   fillText(text: string): void;
 }
@@ -24,6 +27,7 @@ export interface ComposerHandle {
 export function Composer({ ref }: { ref: Ref<ComposerHandle> }): ReactElement {
   const { t } = useTranslation();
   const inputRef = useRef<TextInput>(null);
+  const sentAtMsRef = useRef(0);
   const [text, setText] = useState('');
   const { notice, showNotice } = useNotice();
   const { sendText, sendPhoto, sendPdf, sendVoice } = useSendMessage(showNotice);
@@ -56,9 +60,19 @@ export function Composer({ ref }: { ref: Ref<ComposerHandle> }): ReactElement {
     const max = LIMITS.maxMessageLength;
     if (trimmedText.length > max) return showNotice(t('assistant.composer.tooLong', { max }));
     if (!(await sendText(trimmedText))) return;
+    sentAtMsRef.current = Date.now();
     setText('');
     // The draft card needs the keyboard's room.
     Keyboard.dismiss();
+  }
+
+  function toggleRecording(): void {
+    if (mode) {
+      sentAtMsRef.current = Date.now();
+      void recorder.finish();
+    } else if (Math.abs(Date.now() - sentAtMsRef.current) > DOUBLE_TAP_MS) {
+      recorder.start('tap');
+    }
   }
 
   return (
@@ -101,12 +115,13 @@ export function Composer({ ref }: { ref: Ref<ComposerHandle> }): ReactElement {
         ) : (
           <HoldToRecord recorder={recorder} testId="record-message">
             <IconButton
+              {...HOLD_BUTTON_PROPS}
               variant="primary"
               size="large"
               icon={mode === 'tap' ? ArrowUp : Mic}
               label={t(mode ? 'assistant.voice.send' : 'assistant.voice.record')}
               accessibilityHint={mode ? undefined : t('assistant.voice.recordHint')}
-              onPress={() => (mode ? void recorder.finish() : recorder.start('tap'))}
+              onPress={toggleRecording}
             />
           </HoldToRecord>
         )}
