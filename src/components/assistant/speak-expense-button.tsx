@@ -38,6 +38,7 @@ export function SpeakExpenseButton({ size }: { size: 'large' | 'medium' }): Reac
       <HoldToRecord recorder={recorder} testId="speak-expense">
         <Button
           {...HOLD_BUTTON_PROPS}
+          size={size}
           icon={Mic}
           label={t(mode ? 'assistant.voice.listening' : 'assistant.voice.speak')}
           accessibilityHint={t('assistant.voice.speakHint')}
