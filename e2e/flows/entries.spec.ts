@@ -32,7 +32,7 @@ async function saveEntryWithPhoto(page: Page) {
   await page.getByRole('button', { name: 'Galeria' }).click();
   await (await fileChooser).setFiles(PHOTO_PATH);
   await expect(page.getByText('1 de 5')).toBeVisible();
-  await page.getByRole('button', { name: 'Salvar' }).click();
+  await page.getByRole('button', { name: 'Salvar', exact: true }).click();
   await expect(getEntryRow(page, 'Combustível').getByLabel('1 recibo')).toBeVisible();
 }
 
@@ -50,7 +50,7 @@ test('an entry added offline is pending, then syncs on reconnect', async ({ page
   const owner = await openHome(page);
   await context.setOffline(true);
   await fillNewEntry(page, '620');
-  await page.getByRole('button', { name: 'Salvar' }).click();
+  await page.getByRole('button', { name: 'Salvar', exact: true }).click();
   await expect(getEntryRow(page, 'Combustível')).toContainText('pendente');
 
   await context.setOffline(false);
@@ -66,6 +66,7 @@ test('deleting an entry removes it from History and the totals, and its photo fr
   expect(await getMediaStatus(owner, storageKey)).toBe(200);
   await expect(page.getByTestId('month-profit')).toContainText('670,00');
   await page.getByRole('tab', { name: 'Histórico' }).click();
+  await expect(page.getByRole('heading', { name: 'Histórico' })).toBeVisible();
   await getEntryRow(page, 'Combustível').last().click();
 
   await page.getByRole('button', { name: 'Excluir lançamento' }).click();
@@ -81,6 +82,7 @@ test('a queued photo survives a reload while the API is unreachable, and uploads
   const owner = await openHome(page);
   await page.route(`${API_URL}/**`, (route) => route.abort());
   await saveEntryWithPhoto(page);
+  await page.waitForURL('/');
   await page.reload();
   await expect(getEntryRow(page, 'Combustível').getByLabel('1 recibo')).toBeVisible();
 
@@ -128,7 +130,7 @@ test.describe('with the camera permission', () => {
 
     await page.getByRole('button', { name: 'Foto', exact: true }).click();
     await page.getByRole('button', { name: 'Tirar foto' }).click();
-    await page.getByRole('button', { name: 'Salvar' }).click();
+    await page.getByRole('button', { name: 'Salvar', exact: true }).click();
 
     expect(await getMediaStatus(owner, await waitForStorageKey(owner))).toBe(200);
   });

@@ -32,7 +32,7 @@ async function pickFile(page: Page, buttonName: string, path: string) {
 }
 
 function getSaveButton(page: Page, t: TFunction) {
-  return page.getByRole('button', { name: t('common.save') });
+  return page.getByRole('button', { name: t('common.save'), exact: true });
 }
 
 test.describe('with permissions', () => {
@@ -125,4 +125,21 @@ test('read-only', async ({ page, t, captureScreen }) => {
   await openApp(page, driver, '/entries/entry-1/edit');
   await expect(page.getByText(t('entries.readOnly.otherUser'))).toBeVisible();
   await captureScreen('entries-read-only');
+});
+
+test('first load', async ({ page, t, captureScreen }) => {
+  await page.route(`${API_URL}/**`, (route) => route.abort());
+  await openApp(page, await createOwner(), '/entries/new');
+  await expect(page.getByRole('button', { name: t('common.retry') })).toBeVisible();
+  await captureScreen('entries-first-load');
+});
+
+test('pending', async ({ page, context, t, captureScreen }) => {
+  await openApp(page, await createOwner(), '/entries/new');
+  await page.getByLabel(t('entries.amount')).fill('87,30');
+  await context.setOffline(true);
+  await getSaveButton(page, t).click();
+  await page.getByTestId('entry-row').click();
+  await expect(page.getByText(t('entries.pending'))).toBeVisible();
+  await captureScreen('entries-pending');
 });

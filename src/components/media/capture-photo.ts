@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { Keyboard } from 'react-native';
 import type { TemporaryFile } from '@/services/file-storage';
 
 export type CaptureSubject = 'receipt' | 'licence';
@@ -9,6 +10,7 @@ let resolveCapture: ((photo: TemporaryFile | null) => void) | null = null;
 export function capturePhoto(subject: CaptureSubject): Promise<TemporaryFile | null> {
   // A double tap opens one camera, and only the first caller gets the photo.
   if (resolveCapture) return Promise.resolve(null);
+  Keyboard.dismiss();
   router.push({ pathname: '/camera', params: { subject } });
   return new Promise((resolve) => (resolveCapture = resolve));
 }

@@ -52,6 +52,16 @@ describe('with a PDF receipt', () => {
     expect(services.sharing.openPdf).toHaveBeenCalledWith(expect.stringMatching(/\.pdf$/));
   });
 
+  it('downloads it on Retry after a failure', async () => {
+    const { api } = await renderApp(URL, { records: options.records });
+    await flushUpdates();
+    Object.assign(api.handlers, options.handlers);
+
+    await pressControl('Tentar de novo');
+
+    expect(screen.getByRole('button', { name: 'Recibo em PDF: Enviado' })).toBeEnabled();
+  });
+
   it('removes it only at Save', async () => {
     const { getSession } = await renderApp(URL, options);
     await pressControl('Remover recibo');

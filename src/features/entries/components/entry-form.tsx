@@ -2,6 +2,7 @@ import { useStore } from '@tanstack/react-form';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { useAppForm, useFormBehavior, useSchemaContext } from '@/components/form/use-app-form';
 import { useLeaveGuard } from '@/components/form/use-leave-guard';
 import { PaymentQuestionSheet } from '@/components/payments/payment-question-sheet';
@@ -38,8 +39,14 @@ export function EntryForm({ title, initialValues, target, notices, onDelete }: E
   const { t } = useTranslation();
   const { clock } = useUserSession();
   const currentPlace = useCurrentPlace({ isEnabled: initialValues.place === 'current' });
+  const formBehavior = useFormBehavior();
   const form = useAppForm({
-    ...useFormBehavior(),
+    ...formBehavior,
+    onSubmitInvalid: ({ formApi }) => {
+      formBehavior.onSubmitInvalid();
+      // Every field but the amount lies behind the keyboard, with its error.
+      if (formApi.getFieldMeta('amount')?.isValid) Keyboard.dismiss();
+    },
     defaultValues: initialValues,
     validators: { onDynamic: createEntrySchema(useSchemaContext(), () => clock.getTimestamp()) },
     onSubmit: ({ value }): Promise<void> =>

@@ -1,14 +1,15 @@
 import { useMutation } from '@tanstack/react-query';
 import { Image } from 'expo-image';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import FileText from 'lucide-react-native/icons/file-text';
 import ImageOff from 'lucide-react-native/icons/image-off';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { describeError } from '@/components/describe-error';
 import { viewPhoto } from '@/components/media/view-photo';
+import { Banner } from '@/components/ui/banner';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { PressableScale } from '@/components/ui/pressable-scale';
@@ -30,7 +31,6 @@ interface RowProps {
   isLoading?: boolean;
   status: string;
   tone: Tone;
-  onRetry?: () => void;
   onRemove?: () => void;
 }
 
@@ -53,7 +53,7 @@ function Thumbnail({ isPdf, uri, isLoading }: Pick<RowProps, 'isPdf' | 'uri' | '
   );
 }
 
-function Row({ isPdf, uri, isLoading, status, tone, onRetry, onRemove }: RowProps): ReactElement {
+function Row({ isPdf, uri, isLoading, status, tone, onRemove }: RowProps): ReactElement {
   const { t } = useTranslation();
   const { sharing } = useServices();
   const pdfViewer = useMutation({
@@ -63,14 +63,15 @@ function Row({ isPdf, uri, isLoading, status, tone, onRetry, onRemove }: RowProp
   const title = t(isPdf ? 'entries.receipts.pdf' : 'entries.receipts.photo');
 
   function openFile(): void {
-    if (uri === undefined) onRetry?.();
-    else if (isPdf) pdfViewer.mutate(uri);
+    if (uri === undefined) return;
+    if (isPdf) pdfViewer.mutate(uri);
     else viewPhoto(uri);
   }
 
   return (
     <View className="-mr-2 flex-row items-center">
       <PressableScale
+        disabled={uri === undefined}
         aria-label={`${title}: ${status}`}
         className="flex-1 flex-row items-center gap-3 py-2.5"
         onPress={openFile}
@@ -83,9 +84,6 @@ function Row({ isPdf, uri, isLoading, status, tone, onRetry, onRemove }: RowProp
           </Text>
         </View>
       </PressableScale>
-      {onRetry && (
-        <IconButton variant="plain" color="accent" icon={RotateCw} label={t('common.retry')} onPress={onRetry} />
-      )}
       {onRemove && (
         <IconButton variant="plain" color="muted" icon={X} label={t('entries.receipts.remove')} onPress={onRemove} />
       )}
@@ -122,18 +120,23 @@ export function ReceiptRow({ receipt, isUnsaved = false, onRemove }: ReceiptRowP
   const rowProps = { isPdf: mime === 'application/pdf', uri, isLoading: isFetching && !uri, onRemove };
 
   if (isUnsaved) return <Row {...rowProps} status={t('entries.receipts.unsaved')} tone="muted" />;
-  if (errorCode !== null) {
-    const status = `${t('entries.receipts.failed')} ${t(`errors.${errorCode}`, '')}`;
-    return (
-      <Row
-        {...rowProps}
-        status={status}
-        tone="negative"
-        onRetry={() => runCommand((session) => retryReceipt(session, id))}
-      />
-    );
-  }
-  if (error)
-    return <Row {...rowProps} status={describeError(t, error)} tone="warning" onRetry={() => void refetch()} />;
-  return <Row {...rowProps} status={t(`entries.receipts.${uploadState}`)} tone={STATE_TONES[uploadState]} />;
+
+  const uploadFailure = errorCode && {
+    message: t(`errors.${errorCode}`, t('errors.internal_error')),
+    retry: () => runCommand((session) => retryReceipt(session, id)),
+  };
+  const failure = uploadFailure ?? (error && { message: describeError(t, error), retry: () => void refetch() });
+  return (
+    <View className={failure ? 'pb-3' : undefined}>
+      <Row {...rowProps} status={t(`entries.receipts.${uploadState}`)} tone={STATE_TONES[uploadState]} />
+      {failure && (
+        <Banner
+          icon={CircleAlert}
+          tone={uploadFailure ? 'negative' : 'warning'}
+          message={failure.message}
+          action={{ label: t('common.retry'), onPress: failure.retry }}
+        />
+      )}
+    </View>
+  );
 }
