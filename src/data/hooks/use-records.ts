@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import type { Attachment, Payment, RecordsByType, RecordType } from '@/domain/records';
+import type { Payment, RecordsByType, RecordType } from '@/domain/records';
 import type { RecordStore } from '../records/record-store';
 import { useUserSession } from './use-session';
 
@@ -20,10 +20,6 @@ export function useRecord<Type extends RecordType>(
 /** In no particular order, archived records included. */
 export function useRecords<Type extends RecordType>(type: Type): readonly RecordsByType[Type][] {
   return useRecordSelector((records) => records.listRecords(type));
-}
-
-export function useEntryAttachments(entryId: string): readonly Attachment[] {
-  return useRecordSelector((records) => records.listEntryAttachments(entryId));
 }
 
 /** Oldest first. */
