@@ -1,5 +1,10 @@
 import { buildActiveTrip, buildEntry, buildFinishedTrip } from '@test/record-builders';
-import { calculateFreightByWeightCents, calculateTruckCostBasis, estimateFreight } from './freight-estimate';
+import {
+  calculateBreakEvenRateCents,
+  calculateFreightByWeightCents,
+  calculateTruckCostBasis,
+  estimateFreight,
+} from './freight-estimate';
 
 const input = {
   freightCents: 500_000,
@@ -53,4 +58,8 @@ it.each([
 
 it('multiplies tonnes by the rate and rounds half a cent up', () => {
   expect(calculateFreightByWeightCents(32.41, 22_050)).toBe(714_641);
+});
+
+it('rounds the break-even rate up', () => {
+  expect(calculateBreakEvenRateCents(100_000, 30)).toBe(3334);
 });

@@ -7,6 +7,7 @@ import { useRecord } from '@/data/hooks/use-records';
 import { useAccount } from '@/data/hooks/use-session';
 import { useLiveTrip } from '@/data/tracking/use-live-trip';
 import { formatMoney } from '@/domain/money';
+import { NO_BREAK_SPACE } from '@/domain/numbers';
 import type { Trip } from '@/domain/records';
 import { useLanguage } from '@/i18n/use-language';
 import { MoneyText } from '../money-text';
@@ -24,6 +25,10 @@ interface TripCardProps {
   isCompact?: boolean;
 }
 
+function joinFacts(...facts: (string | undefined)[]): string {
+  return facts.filter(Boolean).join(' · ');
+}
+
 /** Names the driver when that is not the user, so that a fleet's trips can be told apart. */
 function TripDescription({ trip, isCompact }: TripCardProps): ReactElement | null {
   const isOwnTrip = useAccount().user.driverId === trip.driverId;
@@ -33,12 +38,25 @@ function TripDescription({ trip, isCompact }: TripCardProps): ReactElement | nul
   const datesText = useTripDatesText(trip);
   if (isCompact && isOwnTrip) return null;
 
-  const parts = isCompact ? [driver?.name, truck?.plate] : [driver?.name, client?.name, truck?.plate, datesText];
+  const unbrokenDates = datesText?.replaceAll(' ', NO_BREAK_SPACE);
+  const driverLine = joinFacts(driver?.name, truck?.plate);
+  const jobLine = isOwnTrip
+    ? joinFacts(client?.name, truck?.plate, unbrokenDates)
+    : joinFacts(unbrokenDates, client?.name);
   return (
     <View className="flex-row items-start gap-2">
-      <Text variant="secondary" tone="muted" numberOfLines={2} className="flex-1">
-        {parts.filter(Boolean).join(' · ')}
-      </Text>
+      <View className="flex-1">
+        {!isOwnTrip && (
+          <Text variant="secondary" tone="muted" numberOfLines={1}>
+            {driverLine}
+          </Text>
+        )}
+        {!isCompact && jobLine !== '' && (
+          <Text variant="secondary" tone="muted" numberOfLines={isOwnTrip ? 2 : 1}>
+            {jobLine}
+          </Text>
+        )}
+      </View>
       <SyncMark record={trip} />
     </View>
   );
@@ -55,7 +73,7 @@ function TripFigures({ trip: record, isCompact }: TripCardProps): ReactElement {
   const resultLabel = t(profitCents < 0 ? 'common.loss' : 'common.profit');
 
   return (
-    <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+    <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
       <Text variant="secondary" tone="muted">
         {formatTripDistance(t, trip, language) + costText}
       </Text>

@@ -14,7 +14,7 @@ import { Icon } from '../ui/icon';
 import { ProgressBar } from '../ui/progress-bar';
 import { Text } from '../ui/text';
 
-/** "1.246 de 2.010 km" while tracked, otherwise the trip's km, with "~" before an estimate. */
+/** "1.246 de 2.010 km" while tracked, otherwise the trip's km, marked as approximate for an estimated route. */
 export function formatTripDistance(t: TFunction, trip: Trip, language: Language): string {
   if (trip.status === 'active' && trip.progressKm !== null && trip.routeKm > 0) {
     const drivenKm = formatNumber(trip.drivenKm, language);
@@ -23,7 +23,8 @@ export function formatTripDistance(t: TFunction, trip: Trip, language: Language)
   const km = getTripKm(trip);
   if (km === 0 && trip.routeGeometry === null) return t('trips.card.noRoute');
   const isEstimate = trip.drivenKm === 0 && trip.routeSource === 'estimate';
-  return (isEstimate ? '~' : '') + formatKm(km, language);
+  const kmText = formatKm(km, language);
+  return isEstimate ? t('trips.progress.approximateKm', { km: kmText }) : kmText;
 }
 
 /** An active trip's bar and percentage, or the reason that it has none. */

@@ -26,7 +26,7 @@ interface TripTopBarProps {
 
 export function TripTopBar({ trip, isOpaque, onOpenMenu }: TripTopBarProps): ReactElement {
   const { t } = useTranslation();
-  const buttonClassName = isOpaque ? undefined : 'shadow-sm';
+  const buttonClassName = isOpaque ? undefined : 'border border-border';
   return (
     <View
       className={cx(

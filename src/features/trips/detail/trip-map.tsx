@@ -11,7 +11,7 @@ import type { Trip } from '@/domain/records';
 import { useThemeColor } from '@/theme/use-theme-colors';
 
 /** In dp: the map's height below the top inset, and the rounded edge of the panel that covers its bottom. */
-export const MAP_HEIGHT = 236;
+export const MAP_HEIGHT = 256;
 const PANEL_EDGE_HEIGHT = 24;
 /** Keeps the route's ends clear of the buttons that float above the map. */
 const BUTTON_CLEARANCE = 24;
@@ -20,7 +20,7 @@ function RouteNotice({ trip }: { trip: Trip }): ReactElement | null {
   const { t } = useTranslation();
   if (trip.routeGeometry !== null && trip.routeSource !== 'estimate') return null;
   return (
-    <View className="rounded-full bg-card px-3 py-1.5">
+    <View className="rounded-full border border-border bg-card px-3 py-1.5">
       <Text variant="caption" tone="muted" className="font-semibold">
         {t(trip.routeGeometry === null ? 'trips.card.noRoute' : 'trips.detail.approximateRoute')}
       </Text>

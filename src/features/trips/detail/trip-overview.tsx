@@ -14,6 +14,7 @@ import { useNow } from '@/components/use-now';
 import { useRecord } from '@/data/hooks/use-records';
 import { useLiveTrip } from '@/data/tracking/use-live-trip';
 import { formatAge } from '@/domain/date-format';
+import { NO_BREAK_SPACE } from '@/domain/numbers';
 import type { Trip } from '@/domain/records';
 import { useLanguage } from '@/i18n/use-language';
 import { useServices } from '@/services/services';
@@ -31,7 +32,7 @@ function TripHeading({ trip }: { trip: Trip }): ReactElement {
   const parts = [
     truck?.plate,
     trip.status === 'planned' ? null : formatTripDistance(t, trip, language),
-    lastSeenAt === null ? datesText : t('trips.detail.positionAge', { age }),
+    lastSeenAt === null ? datesText : t('trips.detail.positionAge', { age }).replaceAll(' ', NO_BREAK_SPACE),
   ];
 
   return (

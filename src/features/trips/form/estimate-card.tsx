@@ -91,6 +91,8 @@ export function EstimateCard({ truckId, routeKm, freight }: EstimateCardProps): 
   const freightCents = freight?.freightCents ?? 0;
   const estimate = basis && estimateFreight({ freightCents, routeKm, includesEmptyReturn, basis });
   const isLoss = estimate !== null && estimate.profitCents < 0;
+  // Diesel alone cannot show that a freight is profitable.
+  const gainVerdict = historyBasis ? 'profitable' : 'coversFuel';
 
   return (
     <Card className="gap-3">
@@ -100,7 +102,7 @@ export function EstimateCard({ truckId, routeKm, freight }: EstimateCardProps): 
         </Text>
         {estimate && freight && (
           <Badge
-            label={t(isLoss ? 'trips.estimate.unprofitable' : 'trips.estimate.profitable')}
+            label={t(isLoss ? 'trips.estimate.unprofitable' : `trips.estimate.${gainVerdict}`)}
             tone={isLoss ? 'negative' : 'positive'}
           />
         )}

@@ -29,7 +29,13 @@ export const FreightFields = withForm({
         </form.AppField>
         {mode === 'total' && (
           <form.AppField name="freight">
-            {(field) => <field.AmountField label={t('trips.form.freight')} enterKeyHint="done" />}
+            {(field) => (
+              <field.AmountField
+                label={t('trips.form.freight')}
+                placeholder={t('trips.form.freightPlaceholder')}
+                enterKeyHint="done"
+              />
+            )}
           </form.AppField>
         )}
         {mode === 'weight' && (

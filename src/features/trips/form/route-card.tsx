@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -15,8 +16,9 @@ import { PressableScale } from '@/components/ui/pressable-scale';
 import { Text } from '@/components/ui/text';
 import { formatKm } from '@/domain/numbers';
 import type { NamedPlace } from '@/domain/places';
+import type { Language } from '@/domain/records';
 import { useLanguage } from '@/i18n/use-language';
-import type { RouteState } from './use-trip-route';
+import type { RouteState, TripRoute } from './use-trip-route';
 
 const END_ICONS = { origin: CircleDot, destination: MapPin };
 
@@ -69,14 +71,17 @@ export function PlaceField({ end, recentPlaces }: PlaceFieldProps): ReactElement
   );
 }
 
+function describeRoute(t: TFunction, { routeKm, routeSource }: TripRoute, language: Language): string {
+  if (routeKm === 0) return t('trips.form.route.samePlace');
+  return t(`trips.form.route.${routeSource ?? 'road'}`, { km: formatKm(routeKm, language) });
+}
+
 function RouteStatus({ state }: { state: RouteState }): ReactElement | null {
   const { t } = useTranslation();
   const language = useLanguage();
   if (state.status === 'idle') return null;
   const message =
-    state.status === 'ready'
-      ? t(`trips.form.route.${state.route.routeSource ?? 'road'}`, { km: formatKm(state.route.routeKm, language) })
-      : t(`trips.form.route.${state.status}`);
+    state.status === 'ready' ? describeRoute(t, state.route, language) : t(`trips.form.route.${state.status}`);
   const tone = state.status === 'none' ? 'warning' : 'muted';
   return (
     <View aria-live="polite" className="flex-row items-center gap-3 border-t border-border py-3">
