@@ -20,7 +20,8 @@ export interface Row {
 
 /** Distances in text heights. */
 const MAX_ROW_OFFSET = 0.5;
-const MAX_WORD_GAP = 0.55;
+const MAX_WORD_GAP = 0.65;
+const MAX_LETTER_GAP = 0.1;
 /** Pages are stacked at this distance, which exceeds any page's height. */
 const PAGE_OFFSET = 1_000_000;
 
@@ -59,7 +60,9 @@ function mergeWords(boxes: TextBox[]): TextBox[] {
   for (const box of boxes.toSorted((first, second) => first.left - second.left)) {
     const previous = merged.at(-1);
     if (previous && box.left - previous.right < Math.min(box.height, previous.height) * MAX_WORD_GAP) {
-      previous.text += ` ${box.text}`;
+      // A PDF may split a word into runs; OCR boxes overlap even across a space.
+      const isSameWord = box.digitConfidence === 1 && Math.abs(box.left - previous.right) < box.height * MAX_LETTER_GAP;
+      previous.text += isSameWord ? box.text : ` ${box.text}`;
       previous.right = box.right;
       previous.digitConfidence = Math.min(previous.digitConfidence, box.digitConfidence);
     } else {

@@ -10,7 +10,7 @@ export interface Region {
 /** A run of text where the OCR engine or the PDF places it. */
 export interface TextRegion extends Region {
   text: string;
-  /** Probability of the least certain digit, from 0 to 1; 1 for PDF text and for text without digits. */
+  /** Probability of the least certain digit, from 0 to 1; exactly 1 only for a PDF's own text. */
   digitConfidence: number;
 }
 

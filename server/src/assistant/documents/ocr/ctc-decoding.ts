@@ -12,6 +12,8 @@ export interface DecodedLine {
 }
 
 const BLANK_CLASS_INDEX = 0;
+/** 1 is reserved for a PDF's own text. */
+const MAX_DIGIT_CONFIDENCE = 0.999;
 /** The model was trained mostly on Chinese and underrates spaces, so a faint one counts. */
 const MIN_SPACE_PROBABILITY = 0.015;
 /** A false space inside a number costs more than a missing one. */
@@ -63,6 +65,6 @@ export function decodeLine(probabilities: Float32Array, alphabet: Alphabet): Dec
   return {
     text: text.trim(),
     confidence: symbols.reduce((sum, { probability }) => sum + probability, 0) / Math.max(symbols.length, 1),
-    digitConfidence: Math.min(1, ...digits.map(({ probability }) => probability)),
+    digitConfidence: Math.min(MAX_DIGIT_CONFIDENCE, ...digits.map(({ probability }) => probability)),
   };
 }

@@ -45,7 +45,7 @@ export const EXPENSE_CATEGORY_WORDS: CategoryWords[] = [
   {
     categoryId: 'food',
     merchant: createWordPattern(
-      'restaurant churrasc lanch padaria panific pizza [a-z]*mercad(?:o(?!_pago|_livre)|inho) mercearia cafe bar\\b grill',
+      'restaurant churrasc lanch padaria panific pizza [a-z]*mercad(?:os?\\b(?!_pago|_livre)|inho) mercearia cafe bar\\b grill',
       'aliment atacad hortifrut acougue conveniencia pastel burger cantina emporio sorvet petisc bebidas carrefour assai',
     ),
     items: createWordPattern(

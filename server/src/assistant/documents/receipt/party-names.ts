@@ -8,7 +8,7 @@ const BOILERPLATE_PATTERN = new RegExp(
   [
     'danf|dacte|docu[mn]ento|auxiliar|nota ?fiscal|cupom|eletronic|nf[cs]?-e|comprovante|recibo|consumidor|extrato',
     'cnpj|cpf|inscri|chave|codigo|descri|emissao|emitente|endereco|municipio|\\bserie|\\bmodal|agencia|vencimento|institui',
-    'via ?(do )?(cliente|estab)|credito|debito|total|valor|numero|telefone|e-mail|www|prefeitura|bem.?vindo|assinatura',
+    'via ?(do )?(cliente|estab)|credito|debito|total|valor|numero|telefone|e-mail|www|prefeitura|protocolo|^rodoviario$|^item|bem.?vindo|assinatura',
     String.raw`^(rua|av|avenida|rod|rodovia|estrada|r|data|nome|dados|conta|tipo|end|bairro|fone|cep)\b`,
     '^(cielo|rede|stone|getnet|pagbank|visa|elo|[mh]aster ?ca.d)$|://|benefici|cedente|pagador|sacado|simples nacional',
   ].join('|'),

@@ -93,10 +93,13 @@ function chooseUnconfirmedAmount(rows: Row[], totals: PrintedAmount[], checks: A
 
 function readTillFigures(rows: Row[], type: DocumentType): { totals: PrintedAmount[]; checks: AmountChecks } {
   const checks = calculateAmountChecks(rows);
-  const labelledTotals = findTotals(rows, type).filter(
-    ({ cell }) => !checks.paymentCells.includes(cell) || type === 'unknown',
-  );
-  return { totals: labelledTotals.length > 0 ? labelledTotals : findDamagedTotals(rows, checks), checks };
+  const labelledTotals = findTotals(rows, type);
+  const totals = labelledTotals.length > 0 ? labelledTotals : findDamagedTotals(rows, checks);
+  // On a receipt of unknown type, "VALOR PAGO" may be the only amount.
+  return {
+    totals: type === 'unknown' ? totals : totals.filter(({ cell }) => !checks.paymentCells.includes(cell)),
+    checks,
+  };
 }
 
 /** Curled paper moves the column of amounts against its labels. The right alignment makes total and payment agree. */
