@@ -11,7 +11,7 @@ import { parseDecimal } from '@/domain/numbers';
 
 const RANGES = { pricePerLiter: { min: 1, max: 30 }, kmPerLiter: { min: 0.5, max: 20 } };
 
-export type FuelBasisTexts = Record<keyof typeof RANGES, string>;
+type FuelBasisTexts = Record<keyof typeof RANGES, string>;
 
 function parseFigure(texts: FuelBasisTexts, name: keyof FuelBasisTexts): number | null {
   const { min, max } = RANGES[name];
