@@ -45,6 +45,7 @@ function EmptyHistoryScreen(): ReactElement {
 export function HistoryScreen(): ReactElement {
   const { t } = useTranslation();
   const allEntries = useAllEntries();
+  const isFirstLoad = useIsFirstLoad();
   const { query, setQuery, filters, setFilters } = useHistoryCriteria();
   const debouncedQuery = useDebouncedQuery(query);
   const { matches, buildIndex } = useEntrySearch(allEntries, debouncedQuery);
@@ -53,7 +54,7 @@ export function HistoryScreen(): ReactElement {
 
   const header = (
     <>
-      <TabHeader title={t('common.tabs.history')} trailing={<ShownTotal entries={entries} />} />
+      <TabHeader title={t('common.tabs.history')} trailing={!isFirstLoad && <ShownTotal entries={entries} />} />
       <SyncBanner />
       <SearchField
         value={query}
