@@ -8,7 +8,7 @@ export interface Skeleton {
 }
 
 /** Text indexes; `end` is exclusive. */
-export interface Span {
+interface Span {
   start: number;
   end: number;
 }

@@ -16,7 +16,7 @@ describe('findDates', () => {
     expect(findDates(text)).toMatchObject([{ date, time }]);
   });
 
-  it.each(['31/02/2026', 'lei 12.741/2012', '11.222.333/0001-81', 'versao 01.01.01.5'])('finds none in %j', (text) => {
+  it.each(['31/02/2026', 'lei 12.741/2012', '11.222.333/0001-81', 'servico 01.07.01'])('finds none in %j', (text) => {
     expect(findDates(text)).toEqual([]);
   });
 });

@@ -19,7 +19,8 @@ const DATE_PATTERNS = [
   String.raw`(?<day>[0-3]\d|(?<!\d)\d) ?/ ?(?<month>[01]?\d) ?/ ?${YEAR}`,
   // A slash misread as 7, 1 or a colon.
   String.raw`(?<![\d./])(?<day>[0-3]\d)(?:/(?=\d\d[71:])|[71:](?=\d\d/))(?<month>[01]\d)[/71:](?<year>20\d\d)(?![\d-]{3})`,
-  String.raw`(?<![\d./-])(?<day>[0-3]\d)(?<separator>[.-])(?<month>[01]\d)\k<separator>${YEAR}(?![./-]\d)`,
+  // With dots or dashes, a year before 20 is more likely the end of a service code, such as "01.07.01".
+  String.raw`(?<![\d./-])(?<day>[0-3]\d)(?<separator>[.-])(?<month>[01]\d)\k<separator>(?=19\d\d|[2-9])${YEAR}(?![./-]\d)`,
   String.raw`(?<![\d./-])(?<year>20\d\d)[/-](?<month>[01]\d)[/-](?<day>[0-3]\d)(?!\d)`,
   String.raw`(?<!\d)(?<day>[0-3]?\d)o?[\s/.-]*(?:de\s*)?(?<month>${MONTH_PREFIXES.join('|')})[a-z]{0,6}[\s/.,-]*(?:de\s*)?${YEAR}`,
 ].map((pattern) => new RegExp(pattern + TRAILING_TIME, 'g'));

@@ -2,7 +2,7 @@ import { getDominantAngle, isElongated } from '../layout/deskew.ts';
 import type { Region } from '../layout/text-box.ts';
 
 /** The detection model's output: for each pixel, the probability that it lies in the core of a text line. */
-export interface ProbabilityMap {
+interface ProbabilityMap {
   values: Float32Array;
   width: number;
   height: number;

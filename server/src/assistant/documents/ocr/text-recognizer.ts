@@ -10,7 +10,7 @@ import { type RecognitionModel, recognizeLine } from './line-recognition.ts';
 import { findUprightRotation } from './page-orientation.ts';
 import { chooseRetryZoom, detectRegions } from './text-detection.ts';
 
-export interface OcrModels {
+interface OcrModels {
   detection: InferenceSession;
   recognition: RecognitionModel;
 }

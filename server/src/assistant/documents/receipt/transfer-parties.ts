@@ -2,7 +2,7 @@ import type { Row } from '../layout/rows.ts';
 import { cleanName, isName } from './party-names.ts';
 
 /** The names on a bank's proof of payment; empty when unread. */
-export interface TransferParties {
+interface TransferParties {
   payer: string;
   payee: string;
 }
