@@ -7,9 +7,8 @@ const COLORS = { face: '#ffffff', ink: '#12161d', band: '#003399', flagField: '#
 const LETTERING = { fontFamily: 'Outfit', fontWeight: '700', textAnchor: 'middle' } as const;
 const WIDTH = 96;
 const HEIGHT = 36;
-const CHARACTER_PITCH = 12;
 
-/** A Mercosur plate, `width` dp wide. Its characters have a fixed pitch, so any plate fits. */
+/** A Mercosur plate, `width` dp wide. The font size fits the widest plate, WWW0W00. */
 export function VehiclePlate({ plate, width = WIDTH }: { plate: string; width?: number }): ReactElement {
   return (
     <View accessible role="img" aria-label={plate}>
@@ -22,11 +21,9 @@ export function VehiclePlate({ plate, width = WIDTH }: { plate: string; width?: 
         <Rect x={83} y={2.6} width={8} height={5.6} rx={0.8} fill={COLORS.flagField} />
         <Path d="M87 3.2L90.3 5.4L87 7.6L83.7 5.4Z" fill={COLORS.flagDiamond} />
         <Circle cx={87} cy={5.4} r={1.2} fill={COLORS.band} />
-        {[...plate].map((character, index) => (
-          <Text key={index} {...LETTERING} x={CHARACTER_PITCH * (index + 1)} y={28.6} fontSize={16} fill={COLORS.ink}>
-            {character}
-          </Text>
-        ))}
+        <Text {...LETTERING} x={48} y={28.2} fontSize={15} letterSpacing={0.6} fill={COLORS.ink}>
+          {plate}
+        </Text>
         <Rect x={0.5} y={0.5} width={95} height={35} rx={4.5} fill="none" stroke={COLORS.ink} />
       </Svg>
     </View>

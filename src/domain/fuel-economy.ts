@@ -89,7 +89,7 @@ export function calculateTripFuelEconomy(trip: Trip, entries: readonly Entry[]):
 }
 
 /** An entry's truck is its trip's; without a trip, its own `truckId`. */
-function groupFuelEntriesByTruck(
+export function groupFuelEntriesByTruck(
   trips: readonly Trip[],
   entries: readonly Entry[],
 ): Map<string | null | undefined, Entry[]> {

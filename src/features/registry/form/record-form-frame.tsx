@@ -58,10 +58,10 @@ export function RecordFormFrame<Values>({
       return Boolean(runUndoableCommand(message, (session) => updateRecord(session, type, recordId, patch)));
     }
     const input = { ...fields, id: recordId };
-    const isForTrip = params.id !== undefined || params.next === 'trip';
-    if (!isForTrip) return Boolean(runUndoableCommand(message, (session) => saveRecord(session, type, input)));
+    const returnsToList = params.id === undefined && params.next !== 'trip' && type !== 'driver';
+    if (returnsToList) return Boolean(runUndoableCommand(message, (session) => saveRecord(session, type, input)));
 
-    // No Undo here: the trip form selects the record at once.
+    // No Undo here: the next screen, a trip form or the driver's invite, depends on the record.
     const isSaved = Boolean(runCommand((session) => saveRecord(session, type, input)));
     if (isSaved) haptics.playFeedback('success');
     return isSaved;

@@ -1,5 +1,5 @@
 import Fuel from 'lucide-react-native/icons/fuel';
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListCard } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
@@ -11,7 +11,8 @@ import { useFuelEconomy } from './use-fuel-economy';
 export function FuelEconomyCard({ truckId }: { truckId: string }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const economy = useFuelEconomy(truckId);
+  const calculateEconomy = useFuelEconomy();
+  const economy = useMemo(() => calculateEconomy(truckId), [calculateEconomy, truckId]);
   const texts = economy
     ? {
         title: t('registry.truck.economy', { value: formatKmPerLiter(economy.kmPerLiter, language) }),

@@ -1,10 +1,14 @@
 import { useMemo } from 'react';
 import { useAllEntries } from '@/data/hooks/use-entries';
 import { useRecords } from '@/data/hooks/use-records';
-import { calculateTruckFuelEconomy, type FuelEconomy } from '@/domain/fuel-economy';
+import { calculateTruckFuelEconomy, type FuelEconomy, groupFuelEntriesByTruck } from '@/domain/fuel-economy';
 
-export function useFuelEconomy(truckId: string): FuelEconomy | null {
+/** Gives the function that calculates a truck's km/L. All entries are scanned once, not once per truck. */
+export function useFuelEconomy(): (truckId: string) => FuelEconomy | null {
   const trips = useRecords('trip');
   const entries = useAllEntries();
-  return useMemo(() => calculateTruckFuelEconomy(truckId, trips, entries), [truckId, trips, entries]);
+  return useMemo(() => {
+    const entriesByTruckId = groupFuelEntriesByTruck(trips, entries);
+    return (truckId) => calculateTruckFuelEconomy(truckId, trips, entriesByTruckId.get(truckId) ?? []);
+  }, [trips, entries]);
 }

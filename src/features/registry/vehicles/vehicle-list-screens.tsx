@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ui/list-row';
 import { VehiclePlate } from '@/components/vehicle-plate';
 import { useRecords } from '@/data/hooks/use-records';
+import type { FuelEconomy } from '@/domain/fuel-economy';
 import { formatKm, formatKmPerLiter, NO_BREAK_SPACE } from '@/domain/numbers';
 import type { Trailer, Truck } from '@/domain/records';
 import { compareStrings } from '@/domain/text-folding';
@@ -17,10 +18,10 @@ function sortByPlate<Vehicle extends { plate: string }>(vehicles: readonly Vehic
   return [...vehicles].sort((first, second) => compareStrings(first.plate, second.plate));
 }
 
-function TruckRow({ record: truck }: { record: Truck }): ReactElement {
+function TruckRow({ record: truck }: { record: Truck & { economy: FuelEconomy | null } }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const economy = useFuelEconomy(truck.id);
+  const { economy } = truck;
   const economyPrefix = economy?.isApproximate ? `~${NO_BREAK_SPACE}` : '';
   const parts = [
     String(truck.year ?? ''),
@@ -45,17 +46,22 @@ function TrailerRow({ record: trailer }: { record: Trailer }): ReactElement {
       leading={<VehiclePlate plate={trailer.plate} />}
       title={trailer.type || t('registry.trailer.unnamed')}
       subtitle={<RowDetails record={trailer} />}
-      trailing={null}
       onPress={() => router.push(getEditPath('trailer', trailer.id))}
     />
   );
 }
 
 export function TruckListScreen(): ReactElement {
+  const trucks = useRecords('truck');
+  const calculateEconomy = useFuelEconomy();
+  const records = useMemo(
+    () => sortByPlate(trucks).map((truck) => ({ ...truck, economy: calculateEconomy(truck.id) })),
+    [trucks, calculateEconomy],
+  );
   return (
     <RecordListFrame
       type="truck"
-      records={sortByPlate(useRecords('truck'))}
+      records={records}
       row={TruckRow}
       getSearchText={({ plate, model }) => `${plate} ${model}`}
     />

@@ -68,7 +68,7 @@ export function LicenceCategoryField(): ReactElement {
             label={category}
             accessibilityLabel={t('registry.licence.categoryName', { category })}
             isSelected={category === field.state.value}
-            className="min-w-14 justify-center"
+            className="w-1/6 min-w-12 justify-center px-0"
             onPress={() => field.handleChange(category === field.state.value ? null : category)}
           />
         ))}

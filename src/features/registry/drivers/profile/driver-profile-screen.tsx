@@ -40,8 +40,8 @@ function DriverProfile({ driver }: { driver: Driver }): ReactElement {
   const freeCards = (
     <>
       <RecordNotices type="driver" record={driver} />
-      <IdentityCard driver={driver} />
       <InviteCard driver={driver} />
+      <IdentityCard driver={driver} />
     </>
   );
 

@@ -99,7 +99,7 @@ export function InviteCard({ driver: storedDriver }: { driver: Driver }): ReactE
   return (
     <Card className="gap-3">
       <Text role="heading" variant="heading">
-        {t('registry.invite.title')}
+        {t('registry.invite.title', { name: driver.name })}
       </Text>
       {isOpen && inviteCode && inviteExpiresAt && (
         <OpenInvite inviteCode={inviteCode} inviteExpiresAt={inviteExpiresAt} />
