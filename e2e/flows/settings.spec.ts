@@ -6,9 +6,27 @@ import { callApi, createOwner, logInUser, pullRecords, pushRecords } from '../su
 
 const DELETED_NOTICE = 'A conta foi excluída';
 
-/** Everything in the phone's key-value storage and keychain, but the public list of cities. */
-function listStoredKeys(page: Page) {
-  return page.evaluate(() => Object.keys(localStorage).filter((key) => !key.startsWith('cities\\')));
+/** The keys of the phone's stores, keychain and files, but for the public list of cities. */
+async function listStoredKeys(page: Page) {
+  const { origins } = await page.context().storageState({ indexedDB: true });
+  const keys = origins.flatMap(({ localStorage, indexedDB = [] }) => [
+    ...localStorage.map(({ name }) => name),
+    ...indexedDB.flatMap(({ stores }) => stores.flatMap(({ records }) => records.map(({ key }) => String(key)))),
+  ]);
+  return keys.filter((key) => !key.startsWith('cities\\'));
+}
+
+/** As a downloaded receipt would be, in the database that the preview's file storage uses. */
+function storeUserFile(page: Page) {
+  return page.evaluate(async () => {
+    const userId = JSON.parse(localStorage.getItem('device\\session')!).account.user.id;
+    const request = indexedDB.open('keyval-store');
+    request.onupgradeneeded = () => request.result.createObjectStore('keyval');
+    await new Promise((resolve) => (request.onsuccess = resolve));
+    const transaction = request.result.transaction('keyval', 'readwrite');
+    transaction.objectStore('keyval').put('receipt', `${userId}/receipt.jpg`);
+    await new Promise((resolve) => (transaction.oncomplete = resolve));
+  });
 }
 
 async function openSyncedPhone(page: Page, path: string) {
@@ -50,7 +68,9 @@ test('a change that was unsent at sign-out arrives after the next sign-in', asyn
 
 test("deleting the account leaves nothing of it in the phone's storage", async ({ page }) => {
   const owner = await openSyncedPhone(page, '/settings');
+  await storeUserFile(page);
   expect(await listStoredKeys(page)).toContainEqual(expect.stringContaining('entry-1'));
+  expect(await listStoredKeys(page)).toContainEqual(expect.stringContaining('receipt.jpg'));
 
   await clickButton(page, 'Excluir conta');
   await clickButton(page, 'Excluir minha conta');

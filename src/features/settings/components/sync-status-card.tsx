@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
+import { RoadIllustration } from '@/components/ui/road-illustration';
 import { Text } from '@/components/ui/text';
 import { useDates } from '@/components/use-dates';
 import { useSyncStatus } from '@/data/hooks/use-sync';
@@ -17,7 +18,8 @@ export function SyncStatusCard(): ReactElement {
   const lastSyncedAt = useSyncStatus((status) => status.lastSyncedAt);
   const isStorageFull = useSyncStatus(({ errorCode }) => errorCode === 'storage_failed');
   return (
-    <Card aria-live="polite" className="gap-1 px-4 pt-1 pb-4">
+    <Card aria-live="polite" className={summary === null ? 'gap-1 p-4' : 'gap-1 px-4 pt-1 pb-4'}>
+      {summary === null && <RoadIllustration signIcon={icon} />}
       <ListRow
         title={label}
         subtitle={
@@ -25,7 +27,7 @@ export function SyncStatusCard(): ReactElement {
             ? t('settings.sync.lastSync', { time: formatDateTime(lastSyncedAt) })
             : t('settings.sync.neverSynced')
         }
-        leading={<IconTile icon={icon} color={color} />}
+        leading={summary !== null && <IconTile icon={icon} color={color} />}
       />
       {summary !== null && <Text className="font-medium">{summary}</Text>}
       <Text variant="secondary" tone={isStorageFull ? 'negative' : 'muted'}>
