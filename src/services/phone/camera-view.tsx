@@ -1,5 +1,4 @@
 import { CameraView as ExpoCameraView } from 'expo-camera';
-import { File } from 'expo-file-system';
 import { type ComponentType, type ReactElement, useImperativeHandle, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import type { CameraViewProps } from '../camera-view';
@@ -13,8 +12,7 @@ export function createCameraView(convertPhoto: PhotoConverter): ComponentType<Ca
       async takePhoto() {
         const picture = await cameraRef.current?.takePictureAsync();
         if (!picture) throw new Error('takePhoto requires a mounted camera');
-        // The original may show a licence, and only the converted copy is tracked from here on.
-        return convertPhoto(picture.uri).finally(() => new File(picture.uri).delete());
+        return convertPhoto(picture.uri);
       },
     }));
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 import type { Services } from '../services';
 import { AndroidDateTimePicker } from './android-date-time-picker';
@@ -39,7 +40,8 @@ export function createPhoneServices(apiUrl = process.env.EXPO_PUBLIC_API_URL): S
     sharing: phoneSharing,
     haptics: phoneHaptics,
     billing: createServerBilling(connection),
-    CameraView: createCameraView(convertPhoto),
+    // The original may show a licence, and only the converted copy is tracked from here on.
+    CameraView: createCameraView((uri) => convertPhoto(uri).finally(() => new File(uri).delete())),
     DateTimePicker: Platform.OS === 'android' ? AndroidDateTimePicker : IosDateTimePicker,
     MapView: PhoneMapView,
   };
