@@ -8,6 +8,11 @@ import { CARD_GAP, GUTTER } from '@/theme/layout';
 import { FIRST_PAGE_ENTRY_COUNT, type HistoryRow, listHistoryRows } from '../history-rows';
 import { DayHeader } from './day-header';
 
+/** FlashList keeps a type's estimated height when it is within 1 dp of the measured one, which would leave seams. */
+function getRowType(row: HistoryRow): string {
+  return row.type === 'day' ? row.type : `${row.type}/${row.isFirst}/${row.isLast}`;
+}
+
 function renderRow({ item }: { item: HistoryRow }): ReactElement {
   if (item.type === 'day') return <DayHeader dayKey={item.dayKey} totalCents={item.totalCents} />;
   return (
@@ -33,7 +38,7 @@ export const HistoryList = memo(function HistoryList({ entries }: { entries: rea
       data={rows}
       renderItem={renderRow}
       keyExtractor={({ key }) => key}
-      getItemType={({ type }) => type}
+      getItemType={getRowType}
       onEndReached={extendPage}
       onEndReachedThreshold={4}
       // An entry that is inserted above the first one must come into view.
