@@ -82,6 +82,15 @@ it('keeps a file that another entry shares', async () => {
   expect(countRequests('DELETE /media/key-1')).toBe(0);
 });
 
+it('deletes the original of a kept file', async () => {
+  const { phone } = await createMediaPhone();
+  const deleteTemporaryFile = jest.spyOn(phone.fileStorage, 'deleteTemporaryFile');
+
+  await keepFile(phone.session, PHOTO);
+
+  expect(deleteTemporaryFile).toHaveBeenCalledWith(PHOTO);
+});
+
 it('keeps a file that is still held', async () => {
   const { phone, syncAfter } = await createMediaPhone();
   const fileId = await keepFile(phone.session, PHOTO);

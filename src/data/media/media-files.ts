@@ -34,7 +34,7 @@ export function checkFileSize({ sizeBytes }: TemporaryFile): void {
  * Copies a picked file to where it survives a restart, and gives its file id. The caller holds the file until
  * `releaseFile`. Rejects as `checkFileSize` throws, or with `StorageWriteError`.
  */
-export async function keepFile(session: UserSession, temporaryFile: TemporaryFile): Promise<string> {
+export async function copyFile(session: UserSession, temporaryFile: TemporaryFile): Promise<string> {
   checkFileSize(temporaryFile);
   const { mime, sizeBytes } = temporaryFile;
   const usedAtMs = session.clock.getDeviceTimeMs();
@@ -48,6 +48,18 @@ export async function keepFile(session: UserSession, temporaryFile: TemporaryFil
     throw new StorageWriteError(`cannot write the file ${fileName}`, { cause });
   }
   return file.id;
+}
+
+/** As `copyFile`, and deletes the original, which would outlive the account in the system's cache directory. */
+export async function keepFile(session: UserSession, temporaryFile: TemporaryFile): Promise<string> {
+  const fileId = await copyFile(session, temporaryFile);
+  await discardOriginal(session, temporaryFile);
+  return fileId;
+}
+
+/** Never rejects: the copy is safe, and the system clears its cache directory eventually. */
+export function discardOriginal({ fileStorage }: UserSession, temporaryFile: TemporaryFile): Promise<void> {
+  return fileStorage.deleteTemporaryFile(temporaryFile).catch(() => undefined);
 }
 
 /** Ends the hold of `keepFile`. Unless an entry has the file as a receipt, a later sync deletes it on both sides. */

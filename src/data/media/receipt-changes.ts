@@ -1,6 +1,6 @@
 import type { TemporaryFile } from '@/services/file-storage';
 import type { UserSession } from '../session/user-session';
-import { keepFile, releaseFile } from './media-files';
+import { copyFile, discardOriginal, releaseFile } from './media-files';
 import { attachFile, removeReceipt } from './receipts';
 
 /** What a form did to an entry's receipts. */
@@ -25,10 +25,12 @@ export async function saveWithReceipts(
 ): Promise<Undoable> {
   const fileIds: string[] = [];
   try {
-    for (const file of addedFiles) fileIds.push(await keepFile(session, file));
+    for (const file of addedFiles) fileIds.push(await copyFile(session, file));
     const save = saveEntry();
     const removals = removedIds.map((receiptId) => removeReceipt(session, receiptId));
     const addedIds = fileIds.map((fileId) => attachFile(session, entryId, fileId));
+    // Only now: after a failure the form still holds the originals, for the next Save.
+    for (const file of addedFiles) void discardOriginal(session, file);
     return {
       undo() {
         for (const receiptId of addedIds) removeReceipt(session, receiptId);

@@ -13,12 +13,16 @@ const STEP_TIMEOUT_MS = 2_000;
 /** The same bytes would fail again, so these wait for the user's Retry. */
 const PERMANENT_ERROR_CODES: ApiErrorCode[] = ['payload_too_large', 'unsupported_media', 'empty_file', 'not_found'];
 
-function isReceiptDue(session: UserSession, { entryId, fileId }: QueuedReceipt): boolean {
+function isReceiptUploadable(session: UserSession, { entryId, fileId }: QueuedReceipt): boolean {
   const file = getMediaStore(session).files.get(fileId);
   if (!file || !session.records.getRecord('entry', entryId)) return false;
-  if (file.errorCode === null) return true;
-  const elapsedMs = Math.abs(session.clock.getDeviceTimeMs() - file.usedAtMs);
-  return !PERMANENT_ERROR_CODES.includes(file.errorCode) && elapsedMs >= UPLOAD_RETRY_DELAY_MS;
+  return file.errorCode === null || !PERMANENT_ERROR_CODES.includes(file.errorCode);
+}
+
+function isReceiptDue(session: UserSession, receipt: QueuedReceipt): boolean {
+  const file = getMediaStore(session).files.get(receipt.fileId);
+  if (!file || !isReceiptUploadable(session, receipt)) return false;
+  return file.errorCode === null || Math.abs(session.clock.getDeviceTimeMs() - file.usedAtMs) >= UPLOAD_RETRY_DELAY_MS;
 }
 
 /** Uploads one file at a time, each at most once per run, including those that are queued meanwhile. */
@@ -45,6 +49,8 @@ async function uploadReceipts(session: UserSession): Promise<void> {
 
 /** Call once, when the session opens. */
 export function addMediaStep(session: UserSession): void {
+  const { queuedReceipts } = getMediaStore(session);
+  session.sync.deferRevocationWhile(() => queuedReceipts.list().some((item) => isReceiptUploadable(session, item)));
   let isUploading = false;
   session.sync.addStep('media', async () => {
     if (!isUploading) {
