@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildFinishedTrip, buildPayment, buildTruck } from '@test/record-builders';
 import { DRIVER_ACCOUNT, renderApp } from '@test/render-app';
-import { pressControl } from '@test/entry-form-actions';
+import { pressControl } from '@test/user-actions';
 
 const ADVANCE = buildPayment({ amountCents: 700_000 });
 

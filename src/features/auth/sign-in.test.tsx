@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { pressControl, typeText } from '@test/entry-form-actions';
+import { pressControl, typeText } from '@test/user-actions';
 import { buildAccount, createErrorResponse } from '@test/fake-api';
 import { renderApp } from '@test/render-app';
 

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { flushUpdates, pressControl, typeText } from '@test/entry-form-actions';
+import { flushUpdates, pressControl, typeText } from '@test/user-actions';
 import { createErrorResponse } from '@test/fake-api';
 import { DRIVER_ACCOUNT, renderApp } from '@test/render-app';
 

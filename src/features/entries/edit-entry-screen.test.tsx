@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { flushUpdates, pressControl, typeText } from '@test/entry-form-actions';
+import { flushUpdates, pressControl, typeText } from '@test/user-actions';
 import {
   buildActiveTrip,
   buildAttachment,

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { flushUpdates, openRoute, pressControl, typeText } from '@test/entry-form-actions';
+import { flushUpdates, openRoute, pressControl, typeText } from '@test/user-actions';
 import { createFakeServices, FAKE_PHOTO } from '@test/fake-services';
 import { buildActiveTrip, buildDriver, buildTruck } from '@test/record-builders';
 import { DRIVER_ACCOUNT, renderApp } from '@test/render-app';

@@ -1,5 +1,5 @@
 import { screen } from 'expo-router/testing-library';
-import { openRoute, pressControl } from '@test/entry-form-actions';
+import { openRoute, pressControl } from '@test/user-actions';
 import {
   buildActiveTrip,
   buildCashAdvance,

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { flushUpdates, pressControl } from '@test/entry-form-actions';
+import { flushUpdates, pressControl } from '@test/user-actions';
 import { FAKE_PHOTO } from '@test/fake-services';
 import { renderApp } from '@test/render-app';
 import { capturePhoto } from '@/components/media/capture-photo';

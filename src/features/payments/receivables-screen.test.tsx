@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildClient, buildFinishedTrip, buildPayment } from '@test/record-builders';
 import { DRIVER_ACCOUNT, renderApp } from '@test/render-app';
-import { pressControl } from '@test/entry-form-actions';
+import { pressControl } from '@test/user-actions';
 
 const records = {
   client: [buildClient()],

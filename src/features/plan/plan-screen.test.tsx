@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { pressControl } from '@test/entry-form-actions';
+import { pressControl } from '@test/user-actions';
 import { buildAccount } from '@test/fake-api';
 import { buildTruck } from '@test/record-builders';
 import { DRIVER_ACCOUNT, PAID_ACCOUNT, renderApp } from '@test/render-app';

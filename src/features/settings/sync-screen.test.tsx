@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { flushUpdates, pressControl } from '@test/entry-form-actions';
+import { flushUpdates, pressControl } from '@test/user-actions';
 import { buildEntry } from '@test/record-builders';
 import { renderApp } from '@test/render-app';
 import { FUEL_INPUT } from '@test/signed-in-phone';

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildCashAdvance, buildDriver, buildEntry, buildFinishedTrip, buildSettlement } from '@test/record-builders';
 import { DRIVER_ACCOUNT, PAID_ACCOUNT, renderApp } from '@test/render-app';
-import { pressControl } from '@test/entry-form-actions';
+import { pressControl } from '@test/user-actions';
 
 const URL = '/settlements/driver-1';
 const PAID_AT = '2027-01-09T12:00:00.000Z';

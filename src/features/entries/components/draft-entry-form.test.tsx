@@ -1,5 +1,5 @@
 import { act } from '@testing-library/react-native';
-import { openRoute, pressControl, typeText } from '@test/entry-form-actions';
+import { openRoute, pressControl, typeText } from '@test/user-actions';
 import { FAKE_PHOTO } from '@test/fake-services';
 import { buildDraft } from '@test/record-builders';
 import { renderApp } from '@test/render-app';

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { pressControl, typeText } from '@test/entry-form-actions';
+import { pressControl, typeText } from '@test/user-actions';
 import { buildClient } from '@test/record-builders';
 import { renderApp } from '@test/render-app';
 

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { screen as routerScreen } from 'expo-router/testing-library';
-import { openRoute, pressControl, typeText } from '@test/entry-form-actions';
+import { openRoute, pressControl, typeText } from '@test/user-actions';
 import { buildEntry, buildTrip, buildTruck } from '@test/record-builders';
 import { DRIVER_ACCOUNT, PAID_ACCOUNT, renderApp } from '@test/render-app';
 
@@ -128,7 +128,7 @@ describe('a stored truck', () => {
 
     await openRoute(EDIT_URL);
 
-    expect(screen.getByText(/o plano grátis não cobre este cadastro/)).toBeOnTheScreen();
+    expect(screen.getByText(/O plano grátis não cobre isso/)).toBeOnTheScreen();
   });
 
   it('shows its km/L from full tank to full tank', async () => {

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { screen as routerScreen } from 'expo-router/testing-library';
-import { flushUpdates, pressControl, typeText } from '@test/entry-form-actions';
+import { flushUpdates, pressControl, typeText } from '@test/user-actions';
 import { createErrorResponse } from '@test/fake-api';
 import { FAKE_PHOTO } from '@test/fake-services';
 import { buildDriver } from '@test/record-builders';

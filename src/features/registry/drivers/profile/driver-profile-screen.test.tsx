@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { pressControl } from '@test/entry-form-actions';
+import { pressControl } from '@test/user-actions';
 import { buildDriver, buildEntry, buildFinishedTrip, buildFreightEntry, buildTruck } from '@test/record-builders';
 import { PAID_ACCOUNT, renderApp } from '@test/render-app';
 import type { Driver } from '@/domain/records';
