@@ -8,10 +8,10 @@ import { useEntryReceiptCount, useHasUnsentReceipt } from '@/data/media/use-medi
 import { formatTime } from '@/domain/date-format';
 import { getSignedAmountCents } from '@/domain/money';
 import type { Entry } from '@/domain/records';
+import { formatRouteName } from '@/domain/route-name';
 import { getDayKey } from '@/domain/time-zone';
 import { getCategoryAppearance } from './category-appearance';
 import { MoneyText } from './money-text';
-import { formatRouteName } from './route-title';
 import { SyncMark } from './sync-mark';
 import { Icon } from './ui/icon';
 import { IconTile } from './ui/icon-tile';

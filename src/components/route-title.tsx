@@ -7,18 +7,11 @@ import type { Trip } from '@/domain/records';
 import { Icon } from './ui/icon';
 import { Text, type TextProps } from './ui/text';
 
-type RouteEnds = Pick<Trip, 'originName' | 'destName'>;
-
-/** The route as one string, for a row's value or a shared text. */
-export function formatRouteName({ originName, destName }: RouteEnds): string {
-  return `${removeStateSuffix(originName)} → ${removeStateSuffix(destName)}`;
-}
-
 export function RouteTitle({
   trip,
   variant = 'heading',
 }: {
-  trip: RouteEnds;
+  trip: Pick<Trip, 'originName' | 'destName'>;
   variant?: TextProps['variant'];
 }): ReactElement {
   const { t } = useTranslation();

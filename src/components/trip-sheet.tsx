@@ -4,10 +4,10 @@ import { useRecords } from '@/data/hooks/use-records';
 import { useUserSession } from '@/data/hooks/use-session';
 import { formatDay } from '@/domain/date-format';
 import type { Trip } from '@/domain/records';
-import { compareStrings } from '@/domain/text-folding';
+import { formatRouteName } from '@/domain/route-name';
 import { getDayKey } from '@/domain/time-zone';
+import { compareTrips, getTripTimestamp } from '@/domain/trip-order';
 import { useLanguage } from '@/i18n/use-language';
-import { formatRouteName } from './route-title';
 import { type Option, OptionSheet } from './ui/option-sheet';
 import { useDates } from './use-dates';
 
@@ -18,18 +18,6 @@ interface TripSheetProps {
   onSelect: (tripId: string | null) => void;
   /** The label of the null option; "No trip" by default. */
   emptyLabel?: string;
-}
-
-export function getTripTimestamp(trip: Trip): string {
-  return trip.startedAt ?? trip.plannedStartAt ?? trip.updatedAt;
-}
-
-/** Active trips first, then the newest. */
-export function compareTrips(first: Trip, second: Trip): number {
-  return (
-    Number(second.status === 'active') - Number(first.status === 'active') ||
-    compareStrings(getTripTimestamp(second), getTripTimestamp(first))
-  );
 }
 
 export function TripSheet({ emptyLabel, ...props }: TripSheetProps): ReactElement {

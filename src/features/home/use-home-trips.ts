@@ -1,10 +1,10 @@
 import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
-import { compareTrips } from '@/components/trip-sheet';
 import { useRecords } from '@/data/hooks/use-records';
 import { useAccount } from '@/data/hooks/use-session';
 import { useSyncPolling } from '@/data/hooks/use-sync';
 import type { Trip } from '@/domain/records';
+import { compareTrips } from '@/domain/trip-order';
 import { findNextPlannedTrip } from '@/domain/trip-status';
 
 const LIVE_SYNC_INTERVAL_MS = 30_000;

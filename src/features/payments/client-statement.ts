@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
-import { formatRouteName } from '@/components/route-title';
 import { formatDay } from '@/domain/date-format';
 import { formatMoney } from '@/domain/money';
 import { type ClientReceivables, isOverdue, type TripBalance } from '@/domain/payments';
 import type { Language } from '@/domain/records';
+import { formatRouteName } from '@/domain/route-name';
 import { getDayKey } from '@/domain/time-zone';
 
 interface StatementContext {

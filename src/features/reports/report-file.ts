@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
-import { formatRouteName } from '@/components/route-title';
 import type { UserSession } from '@/data/session/user-session';
 import { createEntriesCsv, type CsvOptions } from '@/domain/entries-csv';
 import type { Period } from '@/domain/periods';
 import type { Language } from '@/domain/records';
+import { formatRouteName } from '@/domain/route-name';
 import type { TextFile } from '@/services/sharing';
 
 interface ReportFileOptions {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { formatRouteName } from '@/components/route-title';
 import { useRecord } from '@/data/hooks/use-records';
 import type { Trip } from '@/domain/records';
+import { formatRouteName } from '@/domain/route-name';
 import type { ReportDimension } from './report-trips-route';
 
 /** The route, truck or client that `trip` shares with the other trips of its group; null without a group. */

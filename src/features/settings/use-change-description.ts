@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { formatRouteName } from '@/components/route-title';
 import { useCategoryName } from '@/components/use-category-name';
 import { useUserSession } from '@/data/hooks/use-session';
 import type { PendingChange } from '@/data/records/outbox';
 import { formatMoney } from '@/domain/money';
 import type { RecordsByType, RecordType } from '@/domain/records';
+import { formatRouteName } from '@/domain/route-name';
 import { useLanguage } from '@/i18n/use-language';
 
 interface RecordDescription {

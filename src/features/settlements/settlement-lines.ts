@@ -1,10 +1,10 @@
 import type { TFunction } from 'i18next';
-import { formatRouteName } from '@/components/route-title';
 import type { RecordStore } from '@/data/records/record-store';
 import { formatDay } from '@/domain/date-format';
 import { formatMoney } from '@/domain/money';
 import { formatPercent } from '@/domain/numbers';
 import type { Driver, Language, Trip } from '@/domain/records';
+import { formatRouteName } from '@/domain/route-name';
 import { calculateCommission, getCommissionFraction, type SettlementItem } from '@/domain/settlements';
 import { getDayKey } from '@/domain/time-zone';
 

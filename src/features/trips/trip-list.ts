@@ -1,5 +1,5 @@
-import { compareTrips } from '@/components/trip-sheet';
 import type { Trip, TripStatus } from '@/domain/records';
+import { compareTrips } from '@/domain/trip-order';
 import { findConflictingActiveTrip } from '@/domain/trip-status';
 
 export const TRIP_FILTERS = ['all', 'active', 'planned', 'finished', 'cancelled'] as const;

@@ -6,7 +6,6 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DateTimeRow } from '@/components/date-rows';
 import { CitySheet } from '@/components/places/city-sheet';
-import { formatRouteName } from '@/components/route-title';
 import { TripSheet } from '@/components/trip-sheet';
 import { DividedRows } from '@/components/ui/card';
 import { DetailRow } from '@/components/ui/detail-row';
@@ -14,6 +13,7 @@ import { useRecord } from '@/data/hooks/use-records';
 import { formatMoney } from '@/domain/money';
 import { formatKm } from '@/domain/numbers';
 import type { PaymentProposal } from '@/domain/payment-matching';
+import { formatRouteName } from '@/domain/route-name';
 import { useLanguage } from '@/i18n/use-language';
 import type { DraftFieldProps } from './draft-field-props';
 

@@ -6,7 +6,6 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Route from 'lucide-react-native/icons/route';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatRouteName } from '@/components/route-title';
 import { ListCard } from '@/components/ui/card';
 import { DetailRow } from '@/components/ui/detail-row';
 import { Text } from '@/components/ui/text';
@@ -14,6 +13,7 @@ import { useDates } from '@/components/use-dates';
 import { useRecord } from '@/data/hooks/use-records';
 import { formatKm, formatNumber } from '@/domain/numbers';
 import type { Entry } from '@/domain/records';
+import { formatRouteName } from '@/domain/route-name';
 import { useLanguage } from '@/i18n/use-language';
 import { formatLitersSuffix } from './fuel-card';
 

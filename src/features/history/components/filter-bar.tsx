@@ -4,13 +4,13 @@ import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PeriodSheet } from '@/components/periods/period-sheet';
 import { usePeriodText } from '@/components/periods/use-period-text';
-import { formatRouteName } from '@/components/route-title';
 import { TripSheet } from '@/components/trip-sheet';
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { OptionSheet } from '@/components/ui/option-sheet';
 import { useCategoryName } from '@/components/use-category-name';
 import { useRecord } from '@/data/hooks/use-records';
 import type { EntryFilters } from '@/domain/history';
+import { formatRouteName } from '@/domain/route-name';
 import { CategorySheet } from './category-sheet';
 
 const FILTER_NAMES = ['period', 'tripId', 'categoryId', 'kind'] as const;

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MoneyText } from '@/components/money-text';
 import { useDueDateText } from '@/components/payments/use-due-date-text';
-import { formatRouteName, RouteTitle } from '@/components/route-title';
+import { RouteTitle } from '@/components/route-title';
 import { useTripDatesText } from '@/components/trips/use-trip-dates';
 import { Button } from '@/components/ui/button';
 import { PressableScale } from '@/components/ui/pressable-scale';
@@ -14,6 +14,7 @@ import { Text } from '@/components/ui/text';
 import { useDates } from '@/components/use-dates';
 
 import { isOverdue, type TripBalance } from '@/domain/payments';
+import { formatRouteName } from '@/domain/route-name';
 
 interface BalanceRowProps {
   balance: TripBalance;

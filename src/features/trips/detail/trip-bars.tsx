@@ -9,12 +9,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { cx } from 'tailwind-variants';
 import { goBack } from '@/components/go-back';
-import { formatRouteName } from '@/components/route-title';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { useTopInset } from '@/components/ui/use-screen-insets';
 import type { Trip } from '@/domain/records';
+import { formatRouteName } from '@/domain/route-name';
 import { useStartTrip } from './use-start-trip';
 
 interface TripTopBarProps {

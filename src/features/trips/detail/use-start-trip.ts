@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { formatRouteName } from '@/components/route-title';
 import { requestConfirmation } from '@/components/ui/confirmation';
 import { useCommand } from '@/components/use-command';
 import { startTrip } from '@/data/commands/trip-commands';
@@ -8,6 +7,7 @@ import { useUserPreferences } from '@/data/hooks/use-preferences';
 import { useAccount, useUserSession } from '@/data/hooks/use-session';
 import { requestTrackingPermission } from '@/data/tracking/location-access';
 import type { Trip } from '@/domain/records';
+import { formatRouteName } from '@/domain/route-name';
 import { useServices } from '@/services/services';
 
 /** The trip starts before the question about location, so that no answer, and no kill in between, can prevent it. */

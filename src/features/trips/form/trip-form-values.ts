@@ -1,5 +1,4 @@
 import { LIMITS } from '@/api/generated/limits';
-import { getTripTimestamp } from '@/components/trip-sheet';
 import type { RecordStore } from '@/data/records/record-store';
 import { calculateFreightByWeightCents } from '@/domain/freight-estimate';
 import { parseAmountCents } from '@/domain/money';
@@ -7,6 +6,7 @@ import { formatDecimalInput, formatNumber, parseDecimal } from '@/domain/numbers
 import { getTripDestination, getTripOrigin, type NamedPlace } from '@/domain/places';
 import type { Language, Trip } from '@/domain/records';
 import { compareStrings } from '@/domain/text-folding';
+import { getTripTimestamp } from '@/domain/trip-order';
 
 const MAX_RECENT_PLACE_COUNT = 8;
 
