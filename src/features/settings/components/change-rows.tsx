@@ -13,6 +13,7 @@ import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { getRejectionReason } from '@/components/rejection-reasons';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { requestConfirmation } from '@/components/ui/confirmation';
@@ -23,7 +24,6 @@ import { useCommand } from '@/components/use-command';
 import { discardChange } from '@/data/commands/rejected-changes';
 import type { PendingChange } from '@/data/records/outbox';
 import type { RecordType } from '@/domain/records';
-import { getRejectionReason } from '../rejection-reasons';
 import { useChangeDescription } from '../use-change-description';
 
 const RECORD_ICONS: Record<RecordType, LucideIcon> = {
@@ -50,10 +50,10 @@ export function RejectedChangeCard({ change }: { change: PendingChange }): React
   const { t } = useTranslation();
   const { runCommand } = useCommand();
   const { title, action, editPath } = useChangeDescription(change);
-  const reason = getRejectionReason(change);
+  const reason = getRejectionReason({ type: change.type, ...change.rejection });
   const fix =
     reason === 'planLimit'
-      ? { label: t('settings.sync.openPlan'), path: '/plan' }
+      ? { label: t('common.rejectedChanges.openPlan'), path: '/plan' }
       : editPath !== null && { label: t('common.edit'), path: editPath };
 
   async function confirmDiscard(): Promise<void> {
@@ -69,7 +69,7 @@ export function RejectedChangeCard({ change }: { change: PendingChange }): React
   return (
     <Card className="mb-3 px-4 pt-1 pb-4">
       <ChangeRow change={change} />
-      <Text>{t(`settings.sync.reasons.${reason}`)}</Text>
+      <Text>{t(`common.rejections.${reason}`)}</Text>
       <View className="flex-row gap-2 pt-3">
         {fix && (
           <Button

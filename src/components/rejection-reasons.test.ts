@@ -7,11 +7,13 @@ it.each([
   ['entry', 'forbidden', 'createdBy', 'forbidden'],
   ['truck', 'invalid', 'plate', 'plate'],
   ['entry', 'invalid', 'occurredAt', 'date'],
+  ['entry', 'invalid', 'amountCents', 'amount'],
+  ['entry', 'invalid', 'categoryId', 'category'],
   ['trip', 'invalid', 'truckId', 'reference'],
   ['client', 'invalid', 'taxId', 'invalid'],
   ['trip', 'invalid', 'deleted', 'inUse'],
   ['attachment', 'invalid', 'storageKey', 'receipt'],
   ['entry', 'invalid', undefined, 'invalid'],
 ] as const)('explains a %s rejected as %s on %s by %s', (type, code, field, expectedReason) => {
-  expect(getRejectionReason({ type, rejection: { code, field } })).toBe(expectedReason);
+  expect(getRejectionReason({ type, code, field })).toBe(expectedReason);
 });
