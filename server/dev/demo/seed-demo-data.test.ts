@@ -94,6 +94,21 @@ describe('demo data', () => {
   });
 });
 
+describe('an interrupted seed', () => {
+  const server = useTestServer();
+
+  it('is replaced at the next start', async () => {
+    const { mediaStore } = server.dependencies;
+    mediaStore.isAvailable = false;
+    await expect(seedDemoData(server.dependencies, NOW)).rejects.toThrow('media store');
+    mediaStore.isAvailable = true;
+
+    await seedDemoData(server.dependencies, NOW);
+
+    expect((await loadDemoAccount(server, DEMO_LOGINS.independentTrucker)).list('attachment')).toHaveLength(3);
+  });
+});
+
 describe('demo data early in a month', () => {
   it.each(['01T00:10', '02T20:00', '10T10:00'])('shows a profit on day %s', async (dayAndTime) => {
     const server = await startTestServer();
