@@ -13,6 +13,13 @@ const MIME_BY_DETECTED_EXTENSION: Record<string, MediaMime> = {
   webm: 'audio/webm',
 };
 
+/** An MP4 `hdlr` box of the type `vide`, and a Matroska CodecID element for each of WebM's video codecs. */
+const VIDEO_TRACK_SIGNATURES = ['hdlr\0\0\0\0\0\0\0\0vide', '\x86\x85V_VP8', '\x86\x85V_VP9', '\x86\x85V_AV1'];
+
+function hasVideoTrack(content: Buffer): boolean {
+  return VIDEO_TRACK_SIGNATURES.some((signature) => content.includes(signature, 0, 'latin1'));
+}
+
 /** Judges by content alone: a client's file name and declared type are not trusted. */
 export async function detectMediaMime(content: Buffer): Promise<MediaMime> {
   if (content.length === 0) throw new ApiError('empty_file', 'file: must not be empty');
@@ -22,6 +29,9 @@ export async function detectMediaMime(content: Buffer): Promise<MediaMime> {
   if (!mime) {
     const received = fileType?.mime ?? 'an unknown type';
     throw new ApiError('unsupported_media', `file: must be JPEG, PDF, M4A or WebM, received ${received}`);
+  }
+  if (isAudioMime(mime) && hasVideoTrack(content)) {
+    throw new ApiError('unsupported_media', 'file: must be JPEG, PDF, M4A or WebM audio, received a video');
   }
   return mime;
 }

@@ -19,8 +19,7 @@ export function createMediaRoutes(dependencies: Dependencies): Route[] {
 
     defineRoute(mediaEndpoints.downloadMedia, async ({ actor, params, response }) => {
       const { content, mime } = await loadFile(dependencies, actor, params.key);
-      // Access can end at any time, so no HTTP cache may answer in the server's place.
-      response.type(mime).set('Cache-Control', 'no-store').send(content);
+      response.type(mime).send(content);
     }),
 
     defineRoute(mediaEndpoints.deleteMedia, async ({ actor, params }) => {

@@ -14,6 +14,8 @@ interface DriverKey {
 
 type DriverFields = Partial<Pick<Row<'driver'>, 'name' | 'userId' | 'inviteCode' | 'inviteExpiresAt'>>;
 
+/** Stored like any name, so the owner can replace it. */
+const ERASED_DRIVER_NAME = 'Ex-motorista';
 const NO_POSITION = { lastLat: null, lastLng: null, lastSeenAt: null };
 
 /**
@@ -35,7 +37,7 @@ export function updateDriver(
   });
 }
 
-/** For a driver's account deletion: erases the licence data and positions, and unlinks what the user recorded. */
+/** For a driver's account deletion: erases the name, licence data and positions, and unlinks what the user recorded. */
 export function detachDriver(
   executor: QueryExecutor,
   { ownerId, driverId, userId }: DriverKey & { userId: string },
@@ -46,6 +48,7 @@ export function detachDriver(
     store.update('driver', driverId, {
       ...NO_POSITION,
       userId: null,
+      name: ERASED_DRIVER_NAME,
       licenceNumber: null,
       licenceCategory: null,
       licenceExpiry: null,
@@ -53,7 +56,7 @@ export function detachDriver(
     });
 
     for (const { id } of await store.findAll('entry', eq(entries.createdBy, userId))) {
-      store.update('entry', id, { createdBy: null });
+      store.update('entry', id, { createdBy: null, lat: null, lng: null });
     }
     for (const { id } of await store.findAll('payment', eq(payments.createdBy, userId))) {
       store.update('payment', id, { createdBy: null });

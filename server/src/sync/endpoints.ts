@@ -11,6 +11,13 @@ export const changeSchema = z
     updatedAt: timestampSchema,
     deleted: z.boolean(),
     data: z.unknown().optional().describe("The type's `...Data` schema; ignored when deleted."),
+    restored: z
+      .object({
+        createdBy: idSchema.nullable().optional().describe('The creator of an entry or payment.'),
+        odometerReadAt: timestampSchema.optional().describe("A truck's odometerKm includes the trips finished before."),
+      })
+      .optional()
+      .describe("After a restore from a backup: what the owner's phone knows of the record's server-owned state."),
   })
   .meta({ id: 'Change' });
 

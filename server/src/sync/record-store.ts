@@ -28,6 +28,7 @@ export class RecordStore {
   #flushedVersion: number;
   readonly #cache = createMapByType<CachedRecord>();
   readonly #dirty = createMapByType<CachedRecord>();
+  readonly #entryIdsWithCachedAttachments = new Set<string>();
 
   constructor(transaction: Transaction, ownerId: string, version: number) {
     this.transaction = transaction;
@@ -63,6 +64,19 @@ export class RecordStore {
   async findAll<Type extends RecordType>(type: Type, condition: SQL | undefined): Promise<Row<Type>[]> {
     await this.flush();
     return this.#selectRows(type, condition);
+  }
+
+  async preloadAttachments(entryIds: string[]): Promise<void> {
+    const uncachedIds = entryIds.filter((id) => !this.#entryIdsWithCachedAttachments.has(id));
+    if (uncachedIds.length === 0) return;
+    await this.findAll('attachment', isAnyOf(RECORD_TABLES.attachment.entryId, uncachedIds));
+    for (const id of uncachedIds) this.#entryIdsWithCachedAttachments.add(id);
+  }
+
+  async listAttachments(entryId: string): Promise<Row<'attachment'>[]> {
+    await this.preloadAttachments([entryId]);
+    const rows = Array.from(this.#cache.attachment.values(), ({ row }) => row as Row<'attachment'> | undefined);
+    return rows.filter((row): row is Row<'attachment'> => row?.entryId === entryId);
   }
 
   async count(type: RecordType, condition?: SQL): Promise<number> {

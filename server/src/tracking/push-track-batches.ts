@@ -4,6 +4,7 @@ import type { QueryExecutor } from '../database/client.ts';
 import { isAnyOf } from '../sync/bulk-queries.ts';
 import { runFleetTransaction } from '../sync/fleet-transaction.ts';
 import type { RecordStore } from '../sync/record-store.ts';
+import type { Row } from '../sync/record-tables.ts';
 import type { TrackBatch } from './endpoints.ts';
 import { trackBatches } from './tables.ts';
 
@@ -36,9 +37,12 @@ async function getBatchStatus(store: RecordStore, actor: Actor, tripId: string):
 }
 
 /** Leaves `updatedAt` alone, so that a position never beats an edit. */
-async function copyLatestFigures(store: RecordStore, batch: TrackBatch, position: Position): Promise<void> {
-  const trip = await store.get('trip', batch.tripId);
-  if (!trip) return;
+async function copyLatestFigures(
+  store: RecordStore,
+  trip: Row<'trip'>,
+  batch: TrackBatch,
+  position: Position,
+): Promise<void> {
   if (trip.status === 'active' && isNewest(position, trip)) {
     const drivenKm = Math.max(trip.drivenKm, batch.drivenKm);
     store.update('trip', trip.id, { ...position, drivenKm, progressKm: batch.progressKm });
@@ -67,14 +71,16 @@ export function pushTrackBatches(executor: QueryExecutor, actor: Actor, batches:
     for (const batch of batches) {
       const { id, tripId, points } = batch;
       const status = await getBatchStatus(store, actor, tripId);
-      const hasTripEnded = status === 'applied' && (await store.get('trip', tripId))?.status !== 'active';
+      const trip = await store.get('trip', tripId);
+      const hasTripEnded = status === 'applied' && trip?.status !== 'active';
       results.push({ id, status, ...(hasTripEnded && { hasTripEnded }) });
-      if (status !== 'applied' || storedIds.has(id)) continue;
+      // A trip that was cancelled before its Start arrived keeps no track: it can still be deleted.
+      if (status !== 'applied' || !trip?.startedAt || storedIds.has(id)) continue;
 
       const position = getLastPosition(batch);
       storedIds.add(id);
       newRows.push({ ownerId: actor.ownerId, id, tripId, points, recordedAt: position.lastSeenAt });
-      await copyLatestFigures(store, batch, position);
+      await copyLatestFigures(store, trip, batch, position);
     }
     if (newRows.length > 0) await store.transaction.insert(trackBatches).values(newRows);
     return results;

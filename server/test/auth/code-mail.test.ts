@@ -60,3 +60,13 @@ it('keeps the previous code valid when a resend fails', async () => {
 
   expect(response.status).toBe(200);
 });
+
+it('delivers again once the mail server is back', async () => {
+  await smtp.stop();
+  await requestCode('en').expect(503);
+  smtp = await startSmtpServer(Number(new URL(smtp.url).port));
+
+  await requestCode('en').expect(202);
+
+  expect((await verifyMailedCode()).status).toBe(200);
+});

@@ -40,6 +40,8 @@ describe('POST /media', () => {
   it.each([
     ['HTML named as a photo', Buffer.from('<html></html>'), 'unsupported_media'],
     ['HEIC', FILE_HEADERS.heic, 'unsupported_media'],
+    ['an MP4 video', FILE_HEADERS.mp4Video, 'unsupported_media'],
+    ['a WebM video', FILE_HEADERS.webmVideo, 'unsupported_media'],
     ['a truncated header', FILE_HEADERS.webmRecording.subarray(0, 6), 'unsupported_media'],
     ['an empty file', Buffer.alloc(0), 'empty_file'],
     ['one byte too many', Buffer.concat([FILE_HEADERS.jpeg], LIMITS.maxMediaBytes + 1), 'payload_too_large'],
@@ -100,6 +102,12 @@ describe('media access', () => {
 
   it("shows a driver the owner's receipt on their trip", async () => {
     const { storageKey } = await attachTestFile(owner, { tripId: trip.id });
+
+    expect((await driver.api.get(`/media/${storageKey}`)).status).toBe(200);
+  });
+
+  it('shows a driver the receipt of an expense that they paid', async () => {
+    const { storageKey } = await attachTestFile(owner, { paidByDriverId: driver.user.driverId });
 
     expect((await driver.api.get(`/media/${storageKey}`)).status).toBe(200);
   });

@@ -1,7 +1,11 @@
 import { randomBytes } from 'node:crypto';
+import { chunk } from 'es-toolkit';
 import { DEFAULT_DATABASE_URL, replaceDatabaseName, runMaintenanceQuery } from '../../dev/database.ts';
 import { loadEnvironment } from '../../src/config.ts';
 import { migrateDatabase } from '../../src/database/migrate.ts';
+
+/** Each drop takes a connection; concurrent drops share PostgreSQL's checkpoint. */
+const MAX_CONCURRENT_DROP_COUNT = 20;
 
 /** Migrates one template database per run. Test databases share its name as a prefix and are dropped with it. */
 export default async function setUpTemplateDatabase(project) {
@@ -16,8 +20,7 @@ export default async function setUpTemplateDatabase(project) {
       serverUrl,
       `select datname from pg_database where starts_with(datname, '${templateName}')`,
     );
-    await Promise.all(
-      rows.map(({ datname }) => runMaintenanceQuery(serverUrl, `drop database ${datname} with (force)`)),
-    );
+    const dropDatabase = ({ datname }) => runMaintenanceQuery(serverUrl, `drop database ${datname} with (force)`);
+    for (const batch of chunk(rows, MAX_CONCURRENT_DROP_COUNT)) await Promise.all(batch.map(dropDatabase));
   };
 }

@@ -3,7 +3,7 @@ import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 
 /** A real SMTP server on loopback that requires a login. `messages` holds each recipient list and raw message. */
-export async function startSmtpServer() {
+export async function startSmtpServer(port = 0) {
   const messages = [];
   const server = new SMTPServer({
     disabledCommands: ['STARTTLS'],
@@ -17,7 +17,7 @@ export async function startSmtpServer() {
       callback();
     },
   });
-  const socketServer = server.listen(0, '127.0.0.1');
+  const socketServer = server.listen(port, '127.0.0.1');
   await once(socketServer, 'listening');
   return {
     url: `smtp://trecho:p%40ss@127.0.0.1:${socketServer.address().port}`,

@@ -35,23 +35,21 @@ function saveRecord(context: PushContext, change: Exclude<Upsert, { type: 'trip'
 
 /** Returns false if the stored record or its tombstone wins. Throws a `ChangeRejection`. */
 export async function applyChange(context: PushContext, change: ParsedChange): Promise<boolean> {
-  const { store, restoredAt } = context;
+  const { store } = context;
   const { type, id, updatedAt } = change;
   authorizeRecordType(context, change);
   if (await store.getTombstone(type, id)) return false;
 
-  const stored = await store.get(type, id);
-  const isStale = !change.deleted && type !== 'trip' && stored !== undefined && stored.updatedAt >= updatedAt;
-  // After a restore the owner's phone may push a driver's entry first, and so become its creator.
-  if (isStale && updatedAt < restoredAt) return false;
   await authorizeRecord(context, change);
-  if (isStale) return false;
 
   if (change.deleted) {
     await applyDeletion(context, change);
     return true;
   }
   if (change.type === 'trip') return applyTrip(context, change);
+
+  const stored = await store.get(type, id);
+  if (stored && stored.updatedAt >= updatedAt) return false;
   await saveRecord(context, change);
   if (stored) await updateRecordVisibility(context, type, stored);
   return (await store.get(type, id)) !== undefined;

@@ -3,17 +3,9 @@ import { LIMITS } from '../../limits.ts';
 import type { RecordStore } from '../record-store.ts';
 import type { Row } from '../record-tables.ts';
 import { trips } from '../tables.ts';
-import { getEarlier, getLater } from '../timestamps.ts';
+import { getEarlier } from '../timestamps.ts';
 import type { Upsert } from './parse-change.ts';
 import type { PushContext } from './push-context.ts';
-
-/**
- * The time up to which a pushed `odometerKm` includes finished trips. A truck that is pushed again after a restore
- * carries its old `updatedAt`, but the km of every trip finished before the restore.
- */
-function getOdometerReadAt({ restoredAt }: PushContext, updatedAt: string): string {
-  return getLater(getEarlier(updatedAt, new Date().toISOString()), restoredAt);
-}
 
 function getAddedKm(trip: Row<'trip'> | undefined, truck: Pick<Row<'truck'>, 'id' | 'odometerReadAt'>): number {
   if (!trip?.finishRecordedAt || trip.truckId !== truck.id) return 0;
@@ -28,11 +20,14 @@ function clampOdometerKm(odometerKm: number): number {
 /** The odometer is the user's reading plus the trips finished since, in whichever order they reach the server. */
 export async function mergeOdometerReading(
   context: PushContext,
-  { id, updatedAt, data }: Upsert<'truck'>,
+  { id, updatedAt, data, restored }: Upsert<'truck'>,
 ): Promise<{ odometerKm: number; odometerReadAt: string } | undefined> {
   const stored = await context.store.get('truck', id);
   if (data.odometerKm === undefined || data.odometerKm === (stored?.odometerKm ?? 0)) return undefined;
-  const odometerReadAt = getOdometerReadAt(context, updatedAt);
+  const odometerReadAt = getEarlier(
+    new Date(restored?.odometerReadAt ?? updatedAt).toISOString(),
+    new Date().toISOString(),
+  );
   const laterTrips = await context.store.findAll(
     'trip',
     and(eq(trips.truckId, id), gte(trips.finishRecordedAt, odometerReadAt)),

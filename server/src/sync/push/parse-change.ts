@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import { LIMITS } from '../../limits.ts';
-import { changeSchema } from '../endpoints.ts';
+import { type Change, changeSchema } from '../endpoints.ts';
 import { RECORD_SCHEMAS, type RecordData, type RecordType } from '../schemas/record-types.ts';
 import { ChangeRejection } from './change-rejection.ts';
 
@@ -9,7 +9,14 @@ const MAX_CLOCK_SKEW_MS = 5 * 60 * 1000;
 const PAST_TIME_FIELDS = new Set(['occurredAt', 'paidAt', 'startedAt', 'finishedAt']);
 
 export type Upsert<Type extends RecordType = RecordType> = {
-  [Key in Type]: { type: Key; id: string; updatedAt: string; deleted: false; data: RecordData<Key> };
+  [Key in Type]: {
+    type: Key;
+    id: string;
+    updatedAt: string;
+    deleted: false;
+    data: RecordData<Key>;
+    restored: Change['restored'];
+  };
 }[Type];
 export type Deletion = { type: RecordType; id: string; updatedAt: string; deleted: true };
 export type ParsedChange = Upsert | Deletion;
@@ -38,7 +45,7 @@ function normalizeTimestamps(data: Record<string, unknown>, nowMs: number): void
 /** Drops unknown and server-owned fields. Throws a `ChangeRejection`. */
 export function parseChange(input: unknown, nowMs: number): ParsedChange {
   const change = parseOrReject(changeSchema, input, 'change');
-  const { type, id } = change;
+  const { type, id, restored } = change;
   const updatedAt = new Date(change.updatedAt).toISOString();
   if (Date.parse(updatedAt) > nowMs + MAX_CLOCK_SKEW_MS) {
     const message = `updatedAt must be at most 5 minutes ahead, received ${updatedAt}`;
@@ -48,5 +55,5 @@ export function parseChange(input: unknown, nowMs: number): ParsedChange {
 
   const data = parseOrReject(RECORD_SCHEMAS[type].data, change.data, 'data');
   normalizeTimestamps(data, nowMs);
-  return { type, id, updatedAt, deleted: false, data } as Upsert;
+  return { type, id, updatedAt, deleted: false, data, restored } as Upsert;
 }

@@ -21,7 +21,13 @@ function listNeededIds(type: RecordType, changes: ParsedChange[]): string[] {
   return ids;
 }
 
+function listEntryIdsNeedingAttachments(change: ParsedChange): string[] {
+  if (change.deleted) return change.type === 'entry' ? [change.id] : [];
+  return change.type === 'attachment' ? [change.data.entryId] : [];
+}
+
 /** Reads the changed records and their parents by type. A record that this misses costs a query, not correctness. */
 export async function preloadRecords(store: RecordStore, changes: ParsedChange[]): Promise<void> {
   for (const type of RECORD_TYPES) await store.preload(type, listNeededIds(type, changes));
+  await store.preloadAttachments(changes.flatMap(listEntryIdsNeedingAttachments));
 }

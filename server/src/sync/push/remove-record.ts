@@ -1,6 +1,4 @@
-import { eq } from 'drizzle-orm';
 import type { RecordType } from '../schemas/record-types.ts';
-import { attachments } from '../tables.ts';
 import { createNewerTimestamp } from '../timestamps.ts';
 import { listViewerIds } from './driver-visibility.ts';
 import type { PushContext } from './push-context.ts';
@@ -15,7 +13,7 @@ export async function removeRecord(
   const { store } = context;
   const stored = await store.get(type, id);
   if (stored && type === 'entry') {
-    for (const attachment of await store.findAll('attachment', eq(attachments.entryId, id))) {
+    for (const attachment of await store.listAttachments(id)) {
       await removeRecord(context, 'attachment', attachment.id, deletedAt);
     }
   }

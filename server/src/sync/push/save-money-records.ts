@@ -1,10 +1,9 @@
-import { eq } from 'drizzle-orm';
 import { LIMITS } from '../../limits.ts';
 import { claimFileForAttachment } from '../../media/media-holds.ts';
+import { registerRestoredFile } from '../../media/register-restored-file.ts';
 import { FALLBACK_CATEGORY_IDS } from '../built-in-categories.ts';
 import type { RecordStore } from '../record-store.ts';
 import type { RecordData } from '../schemas/record-types.ts';
-import { attachments } from '../tables.ts';
 import { ChangeRejection } from './change-rejection.ts';
 import type { Upsert } from './parse-change.ts';
 import type { PushContext } from './push-context.ts';
@@ -22,16 +21,22 @@ async function resolveCategoryId(store: RecordStore, { categoryId, kind }: Recor
   return FALLBACK_CATEGORY_IDS[kind];
 }
 
-export async function saveEntry(
-  { store, actor }: PushContext,
-  { id, updatedAt, data }: Upsert<'entry'>,
-): Promise<void> {
+/** The caller, unless the owner's phone restores what someone else recorded: a driver, or a login that is gone. */
+function getCreatorId({ actor, driverIdsByUserId }: PushContext, { restored }: Upsert): string | null {
+  const userId = actor.role === 'owner' ? restored?.createdBy : undefined;
+  if (userId === undefined || userId === actor.userId) return actor.userId;
+  return userId !== null && driverIdsByUserId.has(userId) ? userId : null;
+}
+
+export async function saveEntry(context: PushContext, change: Upsert<'entry'>): Promise<void> {
+  const { store } = context;
+  const { id, updatedAt, data } = change;
   const stored = await store.get('entry', id);
   store.save('entry', {
     ...data,
     id,
     updatedAt,
-    createdBy: stored ? stored.createdBy : actor.userId,
+    createdBy: stored ? stored.createdBy : getCreatorId(context, change),
     categoryId: await resolveCategoryId(store, data),
     tripId: await resolveOptionalParent(store, 'trip', 'tripId', data.tripId),
     truckId: await resolveOptionalParent(store, 'truck', 'truckId', data.truckId),
@@ -44,7 +49,7 @@ export async function saveAttachment(
   context: PushContext,
   { id, updatedAt, data }: Upsert<'attachment'>,
 ): Promise<void> {
-  const { store, actor } = context;
+  const { store, actor, restoredAt } = context;
   const stored = await store.get('attachment', id);
   if (stored) {
     const field = (['entryId', 'storageKey'] as const).find((name) => stored[name] !== data[name]);
@@ -53,13 +58,14 @@ export async function saveAttachment(
   }
 
   const entryId = await resolveOptionalParent(store, 'entry', 'entryId', data.entryId);
-  if ((await store.count('attachment', eq(attachments.entryId, data.entryId))) >= LIMITS.maxAttachmentsPerEntry) {
+  if ((await store.listAttachments(data.entryId)).length >= LIMITS.maxAttachmentsPerEntry) {
     throw new ChangeRejection(
       'invalid',
       'entryId',
       `An entry has at most ${LIMITS.maxAttachmentsPerEntry} attachments`,
     );
   }
+  if (updatedAt < restoredAt) await registerRestoredFile(store.transaction, actor, data);
   // Claimed for a deleted entry too: that ends the upload's hold, so the file is deleted.
   const file = await claimFileForAttachment(store.transaction, actor, data.storageKey);
   if (!entryId) return removeRecord(context, 'attachment', id, updatedAt);
@@ -69,13 +75,13 @@ export async function saveAttachment(
   store.save('attachment', { ...data, id, updatedAt, mime, sizeBytes: file.sizeBytes });
 }
 
-export async function savePayment(
-  { store, actor }: PushContext,
-  { id, updatedAt, data }: Upsert<'payment'>,
-): Promise<void> {
+export async function savePayment(context: PushContext, change: Upsert<'payment'>): Promise<void> {
+  const { store } = context;
+  const { id, updatedAt, data } = change;
   const stored = await store.get('payment', id);
   const tripId = await resolveRequiredParent(store, 'trip', 'tripId', data.tripId, stored?.tripId);
-  store.save('payment', { ...data, id, updatedAt, tripId, createdBy: stored ? stored.createdBy : actor.userId });
+  const createdBy = stored ? stored.createdBy : getCreatorId(context, change);
+  store.save('payment', { ...data, id, updatedAt, tripId, createdBy });
 }
 
 export async function saveCashAdvance(

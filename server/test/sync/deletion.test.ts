@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
-import { entries } from '../src/sync/tables.ts';
-import { buildChange, buildDeletion, buildEdit, getMinutesFromNow, STARTED } from './support/sync-changes.ts';
+import { entries } from '../../src/sync/tables.ts';
+import { buildChange, buildDeletion, buildEdit, getMinutesFromNow, STARTED } from '../support/sync-changes.ts';
 import {
   createRecord,
   createTestFleet,
@@ -10,9 +10,9 @@ import {
   pullRecord,
   pushApplied,
   pushOne,
-} from './support/sync-client.ts';
-import { useTestServer } from './support/test-server.ts';
-import { createTestOwner } from './support/test-users.ts';
+} from '../support/sync-client.ts';
+import { useTestServer } from '../support/test-server.ts';
+import { createTestOwner } from '../support/test-users.ts';
 
 const server = useTestServer();
 

@@ -1,9 +1,9 @@
 import { expect, it } from 'vitest';
-import { buildChange, buildDeletion, buildEdit } from './support/sync-changes.ts';
-import { createRecord, pullRecord, push, pushApplied, pushOne } from './support/sync-client.ts';
-import { uploadTestFile } from './support/test-media.ts';
-import { useTestServer } from './support/test-server.ts';
-import { createTestOwner } from './support/test-users.ts';
+import { buildChange, buildDeletion, buildEdit } from '../support/sync-changes.ts';
+import { createRecord, pullRecord, push, pushApplied, pushOne } from '../support/sync-client.ts';
+import { uploadTestFile } from '../support/test-media.ts';
+import { useTestServer } from '../support/test-server.ts';
+import { createTestOwner } from '../support/test-users.ts';
 
 const server = useTestServer();
 

@@ -1,8 +1,8 @@
 import { expect, it, onTestFinished } from 'vitest';
-import { buildChange, buildEdit } from './support/sync-changes.ts';
-import { createRecord, createTestFleet, pull, pullPage, pushApplied } from './support/sync-client.ts';
-import { startTestServer, useTestServer } from './support/test-server.ts';
-import { createAuthenticatedClient, createTestOwner } from './support/test-users.ts';
+import { buildChange, buildEdit } from '../support/sync-changes.ts';
+import { createRecord, createTestFleet, pull, pullPage, pushApplied } from '../support/sync-client.ts';
+import { startTestServer, useTestServer } from '../support/test-server.ts';
+import { createAuthenticatedClient, createTestOwner } from '../support/test-users.ts';
 
 const server = useTestServer();
 

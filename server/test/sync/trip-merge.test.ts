@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { buildEdit, createStamp, FINISHED, getMinutesFromNow, STARTED } from './support/sync-changes.ts';
+import { buildEdit, createStamp, FINISHED, getMinutesFromNow, STARTED } from '../support/sync-changes.ts';
 import {
   createTestFleet,
   createTestFleetWithDriver,
@@ -9,8 +9,8 @@ import {
   push,
   pushApplied,
   pushOne,
-} from './support/sync-client.ts';
-import { useTestServer } from './support/test-server.ts';
+} from '../support/sync-client.ts';
+import { useTestServer } from '../support/test-server.ts';
 
 const server = useTestServer();
 

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { buildChange, buildDeletion, buildEdit, STARTED } from './support/sync-changes.ts';
+import { buildChange, buildDeletion, buildEdit, STARTED } from '../support/sync-changes.ts';
 import {
   createTestFleet,
   createTestFleetWithDriver,
@@ -9,8 +9,8 @@ import {
   push,
   pushApplied,
   pushOne,
-} from './support/sync-client.ts';
-import { useTestServer } from './support/test-server.ts';
+} from '../support/sync-client.ts';
+import { useTestServer } from '../support/test-server.ts';
 
 const server = useTestServer();
 

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
-import { drivers } from '../src/sync/tables.ts';
-import { trackBatches } from '../src/tracking/tables.ts';
+import { drivers } from '../../src/sync/tables.ts';
+import { trackBatches } from '../../src/tracking/tables.ts';
 import {
   buildChange,
   buildDeletion,
@@ -9,7 +9,7 @@ import {
   buildTrackBatch,
   getMinutesFromNow,
   STARTED,
-} from './support/sync-changes.ts';
+} from '../support/sync-changes.ts';
 import {
   createRecord,
   createTestFleetWithDriver,
@@ -20,10 +20,10 @@ import {
   pushApplied,
   pushOne,
   pushTrackBatches,
-} from './support/sync-client.ts';
-import { uploadTestFile } from './support/test-media.ts';
-import { useTestServer } from './support/test-server.ts';
-import { createTestDriver } from './support/test-users.ts';
+} from '../support/sync-client.ts';
+import { uploadTestFile } from '../support/test-media.ts';
+import { useTestServer } from '../support/test-server.ts';
+import { createTestDriver } from '../support/test-users.ts';
 
 const server = useTestServer();
 
@@ -164,6 +164,23 @@ describe("a driver's account deletion", () => {
     const result = await pushOne(owner, staleEdit);
 
     expect(result).toMatchObject({ status: 'superseded', record: { data: { userId: null, licenceNumber: null } } });
+  });
+
+  it('erases their name', async () => {
+    const { owner, driver, driverKey } = await createTestFleetWithDriver(server);
+
+    await driver.api.delete('/account').expect(204);
+
+    expect((await pullData(owner, driverKey)).name).toBe('Ex-motorista');
+  });
+
+  it("erases their entries' coordinates and keeps the place names", async () => {
+    const { owner, driver } = await createTestFleetWithDriver(server);
+    const entry = await createRecord(driver, 'entry', { lat: -17.79, lng: -50.92, placeName: 'Rio Verde, GO' });
+
+    await driver.api.delete('/account').expect(204);
+
+    expect(await pullData(owner, entry)).toMatchObject({ lat: null, lng: null, placeName: 'Rio Verde, GO' });
   });
 
   it('erases positions and track points', async () => {

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
-import { revokePaidTier } from '../src/entitlements/entitlements.ts';
-import { buildChange, buildDeletion, buildEdit, FINISHED } from './support/sync-changes.ts';
+import { revokePaidTier } from '../../src/entitlements/entitlements.ts';
+import { buildChange, buildDeletion, buildEdit, FINISHED } from '../support/sync-changes.ts';
 import {
   createRecord,
   createTestFleetWithDriver,
@@ -9,8 +9,8 @@ import {
   push,
   pushApplied,
   pushOne,
-} from './support/sync-client.ts';
-import { useTestServer } from './support/test-server.ts';
+} from '../support/sync-client.ts';
+import { useTestServer } from '../support/test-server.ts';
 
 const server = useTestServer();
 
@@ -33,7 +33,7 @@ async function createFleetToSettle() {
   });
   const pullCommissions = async () =>
     (await pullType(owner, 'entry')).filter(({ data }) => data.categoryId === 'commission');
-  return { ...fleet, closing, pullCommissions };
+  return { ...fleet, expense, closing, pullCommissions };
 }
 
 it('books the commission once when two phones close a settlement', async () => {
@@ -130,4 +130,33 @@ it('refuses to delete a settlement', async () => {
   await pushApplied(owner, closing);
 
   expect((await pushOne(owner, buildDeletion(closing))).code).toBe('invalid');
+});
+
+it("keeps the booked commission when the trip's freight is corrected after closing", async () => {
+  const { owner, trip, closing, pullCommissions } = await createFleetToSettle();
+  await pushApplied(owner, closing);
+
+  await pushApplied(owner, buildEdit(trip, { freightCents: 900_000 }));
+
+  expect(await pullCommissions()).toMatchObject([{ data: { amountCents: 63_000 } }]);
+});
+
+it.each([
+  ['edited', (expense) => buildEdit(expense, { amountCents: 30_000 })],
+  ['deleted', (expense) => buildDeletion(expense)],
+])('keeps the closed items when an expense is %s', async (_name, buildExpenseChange) => {
+  const { owner, expense, closing } = await createFleetToSettle();
+  await pushApplied(owner, closing);
+
+  await pushApplied(owner, buildExpenseChange(expense));
+
+  expect((await pullData(owner, closing)).items).toEqual(closing.data.items);
+});
+
+it('reopens a settlement after the paid tier lapses', async () => {
+  const { owner, closing } = await createFleetToSettle();
+  await pushApplied(owner, closing);
+  await revokePaidTier(server.database, owner.user.id);
+
+  expect((await pushOne(owner, buildEdit(closing, { status: 'open', closedAt: null }))).status).toBe('applied');
 });

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { revokePaidTier } from '../src/entitlements/entitlements.ts';
-import { buildChange, buildDeletion, buildEdit } from './support/sync-changes.ts';
+import { revokePaidTier } from '../../src/entitlements/entitlements.ts';
+import { buildChange, buildDeletion, buildEdit } from '../support/sync-changes.ts';
 import {
   createRecord,
   createTestFleet,
@@ -10,9 +10,9 @@ import {
   push,
   pushApplied,
   pushOne,
-} from './support/sync-client.ts';
-import { useTestServer } from './support/test-server.ts';
-import { createTestOwner } from './support/test-users.ts';
+} from '../support/sync-client.ts';
+import { useTestServer } from '../support/test-server.ts';
+import { createTestOwner } from '../support/test-users.ts';
 
 const server = useTestServer();
 

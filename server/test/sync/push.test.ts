@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { buildChange, buildDeletion, buildEdit, getMinutesFromNow } from './support/sync-changes.ts';
+import { buildChange, buildDeletion, buildEdit, getMinutesFromNow } from '../support/sync-changes.ts';
 import {
   createRecord,
   createTestFleet,
@@ -9,9 +9,9 @@ import {
   push,
   pushApplied,
   pushOne,
-} from './support/sync-client.ts';
-import { useTestServer } from './support/test-server.ts';
-import { createTestOwner } from './support/test-users.ts';
+} from '../support/sync-client.ts';
+import { useTestServer } from '../support/test-server.ts';
+import { createTestOwner } from '../support/test-users.ts';
 
 const server = useTestServer();
 

@@ -1,18 +1,26 @@
 import { eq } from 'drizzle-orm';
 import { expect, it } from 'vitest';
-import { deleteExpiredTrackBatches } from '../src/tracking/delete-expired-track-batches.ts';
-import { trackBatches } from '../src/tracking/tables.ts';
-import { buildEdit, buildTrackBatch, FINISHED, getMinutesFromNow, STARTED } from './support/sync-changes.ts';
+import { deleteExpiredTrackBatches } from '../../src/tracking/delete-expired-track-batches.ts';
+import { trackBatches } from '../../src/tracking/tables.ts';
+import {
+  buildDeletion,
+  buildEdit,
+  buildTrackBatch,
+  FINISHED,
+  getMinutesFromNow,
+  STARTED,
+} from '../support/sync-changes.ts';
 import {
   createTestFleetWithDriver,
   pull,
   pullData,
   pullRecord,
   pushApplied,
+  pushOne,
   pushTrackBatches,
-} from './support/sync-client.ts';
-import { useTestServer } from './support/test-server.ts';
-import { createTestOwner } from './support/test-users.ts';
+} from '../support/sync-client.ts';
+import { useTestServer } from '../support/test-server.ts';
+import { createTestOwner } from '../support/test-users.ts';
 
 const server = useTestServer();
 
@@ -124,4 +132,13 @@ it.each([
   const response = await driver.api.post('/track-batches').send({ batches: [buildTrackBatch(trip.id)] });
 
   expect(response.body.results[0].hasTripEnded).toBe(expectedHasTripEnded);
+});
+
+it('lets the owner delete a trip that was tracked offline but cancelled before its Start arrived', async () => {
+  const { owner, driver, trip } = await createTestFleetWithDriver(server, { status: 'cancelled' });
+  await pushTrackBatches(driver, buildTrackBatch(trip.id));
+
+  const result = await pushOne(owner, buildDeletion(trip));
+
+  expect(result).toMatchObject({ status: 'applied', record: { deleted: true } });
 });

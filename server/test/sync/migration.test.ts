@@ -4,10 +4,10 @@ import { join } from 'node:path';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { expect, it, onTestFinished } from 'vitest';
-import { migrateDatabase } from '../src/database/migrate.ts';
-import { pullRecords } from '../src/sync/pull/pull-records.ts';
-import { RECORD_SCHEMAS } from '../src/sync/schemas/record-types.ts';
-import { createTestDatabase } from './support/test-database.ts';
+import { migrateDatabase } from '../../src/database/migrate.ts';
+import { pullRecords } from '../../src/sync/pull/pull-records.ts';
+import { RECORD_SCHEMAS } from '../../src/sync/schemas/record-types.ts';
+import { createTestDatabase } from '../support/test-database.ts';
 
 const ROWS_BEFORE_PAYMENTS = `
   insert into fleets (owner_id, version, time_zone) values ('o1', 5, 'America/Sao_Paulo');
@@ -28,7 +28,7 @@ const ROWS_BEFORE_PAYMENTS = `
 async function migrateUpTo(database, lastTag) {
   const directory = await mkdtemp(join(tmpdir(), 'trecho-migrations-'));
   onTestFinished(() => rm(directory, { recursive: true }));
-  await cp(new URL('../migrations', import.meta.url), directory, { recursive: true });
+  await cp(new URL('../../migrations', import.meta.url), directory, { recursive: true });
   const journalPath = join(directory, 'meta/_journal.json');
   const journal = JSON.parse(await readFile(journalPath, 'utf8'));
   await writeFile(

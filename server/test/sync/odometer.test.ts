@@ -1,8 +1,8 @@
 import { expect, it } from 'vitest';
-import { buildChange, buildEdit, FINISHED, getMinutesFromNow } from './support/sync-changes.ts';
-import { createRecord, pullData, pullRecord, push, pushApplied } from './support/sync-client.ts';
-import { useTestServer } from './support/test-server.ts';
-import { createTestOwner } from './support/test-users.ts';
+import { buildChange, buildEdit, FINISHED, getMinutesFromNow } from '../support/sync-changes.ts';
+import { createRecord, pullData, pullRecord, push, pushApplied } from '../support/sync-client.ts';
+import { useTestServer } from '../support/test-server.ts';
+import { createTestOwner } from '../support/test-users.ts';
 
 const server = useTestServer();
 

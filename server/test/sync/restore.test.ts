@@ -1,7 +1,14 @@
 import { expect, it, onTestFinished } from 'vitest';
-import { getDatabaseName, replaceDatabaseName, runMaintenanceQuery } from '../dev/database.ts';
-import { startNewEpoch } from '../src/sync/epoch.ts';
-import { buildChange, buildDeletion, buildEdit, FINISHED, getMinutesFromNow, STARTED } from './support/sync-changes.ts';
+import { getDatabaseName, replaceDatabaseName, runMaintenanceQuery } from '../../dev/database.ts';
+import { startNewEpoch } from '../../src/sync/epoch.ts';
+import {
+  buildChange,
+  buildDeletion,
+  buildEdit,
+  FINISHED,
+  getMinutesFromNow,
+  STARTED,
+} from '../support/sync-changes.ts';
 import {
   createRecord,
   pull,
@@ -11,9 +18,10 @@ import {
   push,
   pushApplied,
   pushOne,
-} from './support/sync-client.ts';
-import { startTestServer } from './support/test-server.ts';
-import { createAuthenticatedClient, createTestDriver, createTestOwner } from './support/test-users.ts';
+} from '../support/sync-client.ts';
+import { attachTestFile } from '../support/test-media.ts';
+import { startTestServer } from '../support/test-server.ts';
+import { createAuthenticatedClient, createTestDriver, createTestOwner } from '../support/test-users.ts';
 
 /** A fleet whose server can be stopped, to copy its database, and started again on the original or the copy. */
 async function createRestorableFleet() {
@@ -25,7 +33,7 @@ async function createRestorableFleet() {
   const driver = await createTestDriver(server, owner);
 
   async function startServer(url) {
-    server = await startTestServer({ databaseUrl: url });
+    server = await startTestServer({ databaseUrl: url, mediaStore: server.dependencies.mediaStore });
     for (const user of [owner, driver]) user.api = createAuthenticatedClient(server, user.token);
   }
 
@@ -46,6 +54,12 @@ async function createRestorableFleet() {
       if (startsNewEpoch) await startNewEpoch(server.database);
     },
   };
+}
+
+/** The changes that the owner's phone queues for the records that it holds. */
+function buildRecoveryChanges({ records }) {
+  const restored = { odometerReadAt: getMinutesFromNow(0) };
+  return records.map((record) => (record.type === 'truck' ? { ...record, restored } : record));
 }
 
 function listContents({ records }) {
@@ -88,7 +102,7 @@ it("rebuilds a fleet from the records on the owner's phone", async () => {
   const held = await pull(owner);
   await restoreBackup();
 
-  await push(owner, held.records);
+  await push(owner, buildRecoveryChanges(held));
 
   expect(listContents(await pull(owner))).toEqual(listContents(held));
 });
@@ -105,7 +119,7 @@ it.each([
   const held = await pull(owner);
   await restoreBackup();
 
-  await push(owner, held.records);
+  await push(owner, buildRecoveryChanges(held));
 
   expect((await pullData(owner, truck)).odometerKm).toBe(100_600);
   expect(await pullType(owner, 'entry')).toMatchObject([{ data: { amountCents: 500_000 } }]);
@@ -120,12 +134,45 @@ it("lets a driver's trip wait for the owner's phone", async () => {
   expect((await pushOne(driver, heldTrip)).code).toBe('missing_parent');
 });
 
-it("does not reject a driver's entry that the owner's phone restored first", async () => {
-  const { owner, driver, createBackup, restoreBackup } = await createRestorableFleet();
+it.each(['entry', 'payment'])("keeps the creator of a driver's %s that the owner's phone restores", async (type) => {
+  const { owner, driver, createTruck, createTrip, createBackup, restoreBackup } = await createRestorableFleet();
+  const trip = await createTrip(await createTruck(), STARTED);
   await createBackup();
-  const entry = await createRecord(driver, 'entry');
+  const record = await createRecord(driver, type, { tripId: trip.id });
   await restoreBackup();
-  await pushApplied(owner, entry);
 
-  expect((await pushOne(driver, entry)).status).toBe('superseded');
+  await pushApplied(owner, { ...record, restored: { createdBy: driver.user.id } });
+
+  expect((await pullData(owner, record)).createdBy).toBe(driver.user.id);
+});
+
+it('ignores a creator that a driver names', async () => {
+  const { owner, driver } = await createRestorableFleet();
+
+  const result = await pushOne(driver, { ...buildChange('entry'), restored: { createdBy: owner.user.id } });
+
+  expect(result.record.data.createdBy).toBe(driver.user.id);
+});
+
+it('serves a receipt that was uploaded after the backup', async () => {
+  const { owner, createBackup, restoreBackup } = await createRestorableFleet();
+  await createBackup();
+  const { storageKey } = await attachTestFile(owner);
+  const held = await pull(owner);
+  await restoreBackup();
+
+  await push(owner, buildRecoveryChanges(held));
+
+  expect((await owner.api.get(`/media/${storageKey}`)).status).toBe(200);
+});
+
+it("rejects a restored attachment that names another user's file", async () => {
+  const { owner, driver, createBackup, restoreBackup } = await createRestorableFleet();
+  const { storageKey } = await attachTestFile(owner);
+  const entry = await createRecord(driver, 'entry');
+  const attachment = buildChange('attachment', { entryId: entry.id, storageKey });
+  await createBackup();
+  await restoreBackup();
+
+  expect(await pushOne(driver, attachment)).toMatchObject({ status: 'rejected', field: 'storageKey' });
 });

@@ -1,6 +1,6 @@
 import { beforeAll, describe, expect, it } from 'vitest';
-import { RECORD_TYPES } from '../src/sync/schemas/record-types.ts';
-import { buildChange, buildDeletion, buildEdit, STARTED } from './support/sync-changes.ts';
+import { RECORD_TYPES } from '../../src/sync/schemas/record-types.ts';
+import { buildChange, buildDeletion, buildEdit, STARTED } from '../support/sync-changes.ts';
 import {
   createRecord,
   createTestFleetWithDriver,
@@ -10,10 +10,10 @@ import {
   pullType,
   push,
   pushOne,
-} from './support/sync-client.ts';
-import { uploadTestFile } from './support/test-media.ts';
-import { useTestServer } from './support/test-server.ts';
-import { createTestDriver, createTestOwner } from './support/test-users.ts';
+} from '../support/sync-client.ts';
+import { uploadTestFile } from '../support/test-media.ts';
+import { useTestServer } from '../support/test-server.ts';
+import { createTestDriver, createTestOwner } from '../support/test-users.ts';
 
 const server = useTestServer();
 
