@@ -12,15 +12,15 @@ const SERVER_DIRECTORY = path.resolve(__dirname, '../../server');
 export class DevServer {
   url = '';
   private readonly databaseName = `trecho_sync_${randomUUID().replaceAll('-', '')}`;
-  private readonly databaseUrl = replaceDatabaseName(
-    process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL,
-    this.databaseName,
-  );
+  readonly databaseUrl = replaceDatabaseName(process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL, this.databaseName);
+  /** The dev entry's media store. */
+  readonly mediaDirectory = path.join(SERVER_DIRECTORY, '.data/media', this.databaseName);
   private child: ChildProcess | undefined;
 
   /** Takes the same port after a restart, because the phones keep the address. */
-  async start(): Promise<void> {
-    this.child = this.spawnScript('dev/main.ts', { PORT: this.url ? new URL(this.url).port : '0', HOST: '127.0.0.1' });
+  async start(variables: Record<string, string> = {}): Promise<void> {
+    const port = this.url ? new URL(this.url).port : '0';
+    this.child = this.spawnScript('dev/main.ts', { ...variables, PORT: port, HOST: '127.0.0.1' });
     for await (const line of createInterface({ input: this.child.stdout! })) {
       const url = /http:\/\/127\.0\.0\.1:\d+/.exec(line)?.[0];
       if (!url) continue;
@@ -52,18 +52,17 @@ export class DevServer {
     await this.stop();
     await this.runQuery(`drop database if exists ${this.databaseName} with (force)`);
     await this.runQuery(`drop database if exists ${this.databaseName}_backup`);
-    // The dev entry stores the demo accounts' receipts here.
-    await rm(path.join(SERVER_DIRECTORY, '.data/media', this.databaseName), { recursive: true, force: true });
+    await rm(this.mediaDirectory, { recursive: true, force: true });
   }
 
-  private async stop(): Promise<void> {
-    if (this.child?.kill()) await once(this.child, 'exit');
+  async stop(signal: NodeJS.Signals = 'SIGTERM'): Promise<void> {
+    if (this.child?.kill(signal)) await once(this.child, 'exit');
   }
 
   private spawnScript(scriptPath: string, variables: Record<string, string> = {}): ChildProcess {
     return spawn(process.execPath, ['--import', 'tsx', scriptPath], {
       cwd: SERVER_DIRECTORY,
-      env: { ...process.env, ...variables, DATABASE_URL: this.databaseUrl, ROUTING_URL: '' },
+      env: { ...process.env, ROUTING_URL: '', ...variables, DATABASE_URL: this.databaseUrl },
       stdio: ['ignore', 'pipe', 'inherit'],
     });
   }

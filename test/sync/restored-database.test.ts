@@ -1,23 +1,17 @@
 import assert from 'node:assert/strict';
 import { after, before, it } from 'node:test';
 import { deleteRecord } from '@/data/commands/delete-record';
-import { saveRecord, updateRecord } from '@/data/commands/save-record';
+import { updateRecord } from '@/data/commands/save-record';
 import { finishTrip, startTrip } from '@/data/commands/trip-commands';
-import type { SimulatedPhone } from '@test/simulated-phone';
 import { assertPhonesMatchServer, settleFleet } from './convergence';
 import { DevServer } from './dev-server';
-import { addTrip, createFleet, type Fleet, INITIAL_ODOMETER_KM } from './test-fleet';
+import { addEntry, addReceipt, addTrip, createFleet, type Fleet, INITIAL_ODOMETER_KM, syncReceipt } from './test-fleet';
 
 const server = new DevServer();
 let fleet: Fleet;
 let tripId: string;
 
 const getRecords = () => fleet.devices[0].phone.session.records;
-
-function addEntry({ session }: SimulatedPhone, id: string, entryTripId: string | null = null): void {
-  const fields = { categoryId: 'fuel', kind: 'expense', amountCents: 62_000 } as const;
-  saveRecord(session, 'entry', { ...fields, id, tripId: entryTripId, occurredAt: session.clock.getTimestamp() });
-}
 
 before(async () => {
   await server.start();
@@ -30,7 +24,15 @@ before(async () => {
 
   updateRecord(ownerPhone.session, 'entry', 'edited', { amountCents: 70_000 });
   deleteRecord(ownerPhone.session, 'entry', 'deleted');
+  updateRecord(ownerPhone.session, 'truck', 'truck-1', { model: 'Volvo FH' });
+  await addReceipt(ownerPhone, 'edited');
+  await syncReceipt(ownerPhone, 'edited');
+  const earlierTripId = addTrip(ownerPhone, fleet.driverIds[1], 300_000).id;
+  startTrip(ownerPhone.session, earlierTripId);
+  finishTrip(ownerPhone.session, earlierTripId, 250);
   tripId = addTrip(ownerPhone, 'driver-1', 900_000).id;
+  await settleFleet(fleet);
+  addEntry(driverPhone, 'on-every-phone', tripId);
   await settleFleet(fleet);
   startTrip(driverPhone.session, tripId);
   finishTrip(driverPhone.session, tripId, 600);
@@ -72,6 +74,18 @@ it("recovers the owner's trip with the driver's Finish", () => {
   assert.deepEqual([trip?.freightCents, trip?.status], [900_000, 'finished']);
 });
 
-it("adds the recovered trip's km to the odometer once", () => {
-  assert.equal(getRecords().getRecord('truck', 'truck-1')?.odometerKm, INITIAL_ODOMETER_KM + 600);
+it("keeps the creator of a driver's entry that the owner's phone restored", () => {
+  assert.equal(getRecords().getRecord('entry', 'on-every-phone')?.createdBy, fleet.devices[2].phone.session.userId);
+});
+
+it('serves a receipt that was uploaded after the backup', async () => {
+  const [attachment] = getRecords().listEntryAttachments('edited');
+
+  const bytes = await fleet.devices[1].phone.session.api.downloadMedia(attachment?.storageKey ?? '');
+
+  assert.equal(bytes.length, attachment?.sizeBytes);
+});
+
+it("adds each recovered trip's km to the odometer once, whether or not the owner had seen it finish", () => {
+  assert.equal(getRecords().getRecord('truck', 'truck-1')?.odometerKm, INITIAL_ODOMETER_KM + 250 + 600);
 });

@@ -1,11 +1,18 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { saveRecord } from '@/data/commands/save-record';
+import { keepFile, releaseFile } from '@/data/media/media-files';
+import { attachFile } from '@/data/media/receipts';
 import type { Trip } from '@/domain/records';
 import { createSimulatedPhone, type SimulatedPhone } from '@test/simulated-phone';
 import { FaultyNetwork } from './faulty-network';
+import { waitUntil } from './wait-until';
 
 export const INITIAL_ODOMETER_KM = 100_000;
+const FILE_SIGNATURES = {
+  'image/jpeg': '\xff\xd8\xff\xe0\0\x10JFIF\0',
+  'audio/mp4': '\0\0\0\x18ftypM4A \0\0\0\0isommp42',
+};
 
 export interface Device {
   phone: SimulatedPhone;
@@ -27,6 +34,32 @@ function createDevice(apiUrl: string): Device {
 export async function syncWithoutError(phone: SimulatedPhone): Promise<void> {
   await phone.sync();
   assert.equal(phone.getSyncStatus().errorCode, null);
+}
+
+export function addEntry({ session }: SimulatedPhone, id: string, tripId: string | null = null): void {
+  const fields = { categoryId: 'fuel', kind: 'expense', amountCents: 62_000 } as const;
+  saveRecord(session, 'entry', { ...fields, id, tripId, occurredAt: session.clock.getTimestamp() });
+}
+
+/** Keeps a file on the phone, whose uploads are then a signature of `mime`. Returns the file's id. */
+export function addFile({ session, fileStorage }: SimulatedPhone, mime: keyof typeof FILE_SIGNATURES): Promise<string> {
+  const content = new Blob([Buffer.from(FILE_SIGNATURES[mime], 'latin1')]);
+  fileStorage.getUploadPart = async () => content;
+  return keepFile(session, { uri: 'file:///cache/file', mime, sizeBytes: content.size });
+}
+
+export async function addReceipt(phone: SimulatedPhone, entryId: string): Promise<void> {
+  const fileId = await addFile(phone, 'image/jpeg');
+  attachFile(phone.session, entryId, fileId);
+  releaseFile(phone.session, fileId);
+}
+
+/** Syncs until the upload, which can outlast a cycle, has become a pushed attachment. */
+export function syncReceipt(phone: SimulatedPhone, entryId: string): Promise<void> {
+  return waitUntil(async () => {
+    await phone.sync();
+    return phone.session.records.listEntryAttachments(entryId)[0]?.syncState === 'synced';
+  });
 }
 
 export function addTrip(phone: SimulatedPhone, driverId: string, freightCents: number): Trip {

@@ -6,6 +6,8 @@ import { countRemainingMessages } from './message-quota';
 import { type AssistantMessage, getMessageStore, type MessageContent, sortMessagesOldestFirst } from './message-store';
 
 export const MESSAGE_RETRY_INTERVAL_MS = 5_000;
+/** Long, because each attempt may upload a file. */
+export const OUTAGE_RETRY_INTERVAL_MS = 60_000;
 const SOURCES = ['text', 'voice', 'photo', 'pdf'] as const;
 
 type Source = MessageContent['source'];
@@ -81,12 +83,10 @@ export function getMessageQueue(session: UserSession): MessageQueue {
   return session.getResource(createMessageQueue);
 }
 
-/** After an upgrade, or in a new month. */
-function requeueOverQuotaMessages(session: UserSession): void {
-  if (countRemainingMessages(session.getAccount()) === 0) return;
+function requeueFailedMessages(session: UserSession, failureCode: AssistantMessage['errorCode']): void {
   const messages = getMessageStore(session);
   for (const { id, status, errorCode } of messages.list()) {
-    if (status === 'failed' && errorCode === 'plan_limit') messages.update(id, { status: 'queued', errorCode: null });
+    if (status === 'failed' && errorCode === failureCode) messages.update(id, { status: 'queued', errorCode: null });
   }
 }
 
@@ -98,8 +98,14 @@ export function addMessageStep(session: UserSession, refreshAccount: () => Promi
     // One at a time, so that the last answer is the newest. After a failure, the periodic refresh corrects the count.
     lastRefresh = lastRefresh.then(refreshAccount).catch(() => undefined);
   };
+  let outageRetriedAtMs = session.clock.getDeviceTimeMs();
   session.sync.addStep('messages', async () => {
-    requeueOverQuotaMessages(session);
+    // After an upgrade, or in a new month.
+    if (countRemainingMessages(session.getAccount()) !== 0) requeueFailedMessages(session, 'plan_limit');
+    if (Math.abs(session.clock.getDeviceTimeMs() - outageRetriedAtMs) >= OUTAGE_RETRY_INTERVAL_MS) {
+      outageRetriedAtMs = session.clock.getDeviceTimeMs();
+      requeueFailedMessages(session, 'service_unavailable');
+    }
     queue.startDelivery();
     cleanUpMessages(session);
   });

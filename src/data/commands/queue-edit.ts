@@ -43,11 +43,10 @@ function stampTripGroups({ clock }: UserSession, trip: Trip | undefined, changed
  */
 function getCarriedOdometerKm({ records }: UserSession, pending: PendingChange | undefined): number | undefined {
   if (typeof pending?.data?.odometerKm !== 'number') return undefined;
+  const readAt = pending.restored?.odometerReadAt ?? pending.updatedAt;
   return records
     .listRecords('trip')
-    .filter(
-      ({ truckId, finishedAt }) => truckId === pending.id && finishedAt !== null && finishedAt >= pending.updatedAt,
-    )
+    .filter(({ truckId, finishedAt }) => truckId === pending.id && finishedAt !== null && finishedAt >= readAt)
     .reduce((odometerKm, trip) => odometerKm + Math.round(getTripKm(trip)), pending.data.odometerKm);
 }
 

@@ -5,6 +5,7 @@ import { waitAtMost } from '../sync/wait-at-most';
 import { cleanUpMedia } from './clean-up-media';
 import { getMediaStore, type QueuedReceipt } from './media-store';
 import { writeAttachment } from './receipts';
+import { requeueExpiredUploads } from './requeue-expired-uploads';
 import { uploadFile } from './upload-file';
 
 export const UPLOAD_RETRY_DELAY_MS = 25_000;
@@ -51,8 +52,10 @@ async function uploadReceipts(session: UserSession): Promise<void> {
 export function addMediaStep(session: UserSession): void {
   const { queuedReceipts } = getMediaStore(session);
   session.sync.deferRevocationWhile(() => queuedReceipts.list().some((item) => isReceiptUploadable(session, item)));
+  const requeuedFileIds = new Set<string>();
   let isUploading = false;
   session.sync.addStep('media', async () => {
+    requeueExpiredUploads(session, requeuedFileIds);
     if (!isUploading) {
       isUploading = true;
       await waitAtMost(

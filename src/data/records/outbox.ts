@@ -14,6 +14,8 @@ export interface PendingChange extends RecordKey {
   readonly undo?: { expiresAtMs: number; replacedChange: PendingChange | null };
   /** Queued because the server's database was restored, not by the user. */
   readonly isRecovery?: boolean;
+  /** The server-owned state that the restored database may lack. */
+  readonly restored?: components['schemas']['Change']['restored'];
   readonly rejection?: { code: RejectionCode; field?: string };
 }
 

@@ -2,6 +2,7 @@ import { buildAccount, createErrorResponse, createFakeApi } from '@test/fake-api
 import { buildCategory, buildEntry, buildTrip } from '@test/record-builders';
 import { createSignedInPhone, FUEL_INPUT, TEST_CREDENTIALS } from '@test/signed-in-phone';
 import { createSimulatedPhone } from '@test/simulated-phone';
+import { deleteRecord } from '../commands/delete-record';
 import { saveRecord } from '../commands/save-record';
 
 const DRIVER_ACCOUNT = buildAccount({ role: 'driver', ownerId: 'user-2' });
@@ -179,6 +180,16 @@ describe('end of a session', () => {
     expect(api.pushes.flat().map(({ id }) => id)).toEqual(['entry-1']);
     expect(phone.getState()).toEqual({ status: 'signedOut', reason: 'revoked' });
     expect(phone.storage.getContents()['user-1.records']).toBeUndefined();
+  });
+
+  it('keeps an archived driver signed in while a delete waits for its Undo to expire', async () => {
+    const { api, phone } = await createPhoneWithPendingEntry(DRIVER_ACCOUNT);
+    api.handlers['GET /sync'] = () => createErrorResponse(403, 'access_revoked');
+    deleteRecord(phone.session, 'entry', 'entry-1');
+
+    await phone.sync();
+
+    expect(phone.getState().status).toBe('signedIn');
   });
 
   it('keeps an archived driver signed in while their push fails', async () => {

@@ -30,8 +30,8 @@ export function takeBatch(records: RecordStore, queue: PendingChange[]): BatchIt
   let takenCount = 0;
   for (const change of queue) {
     if (records.outbox.get(change) === change) {
-      const { type, id, updatedAt, data } = change;
-      const payload = { type, id, updatedAt, deleted: data === null, data };
+      const { type, id, updatedAt, data, restored } = change;
+      const payload = { type, id, updatedAt, deleted: data === null, data, restored };
       batchSize += JSON.stringify(payload).length;
       if (batch.length === LIMITS.maxChangesPerPush || (batch.length > 0 && batchSize > MAX_BATCH_SIZE)) break;
       batch.push({ change, payload });

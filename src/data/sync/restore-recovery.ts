@@ -3,6 +3,7 @@ import type { PendingChange } from '../records/outbox';
 import { pickWritableFields } from '../records/record-fields';
 import { isTombstone, type ServerCopy } from '../records/copy-format';
 import { pickNewerTripFields, type TripData } from '../records/trip-merge';
+import { addMilliseconds, getLaterStamp } from './server-clock';
 import type { SyncContext } from './sync-context';
 
 const DRIVER_DELETABLE_TYPES: RecordType[] = ['entry', 'attachment', 'payment'];
@@ -17,6 +18,21 @@ function canWrite({ records }: SyncContext, user: Account['user'], type: RecordT
   return type === 'trip';
 }
 
+/** A truck's trips finish one after another, so its odometer includes those up to the last one that this phone pulled. */
+function getOdometerReadAt({ records }: SyncContext, truck: ServerCopy): string {
+  return records
+    .listRecords('trip')
+    .filter(({ id, truckId }) => truckId === truck.id && records.serverCopies.getRecord('trip', id)?.finishedAt)
+    .map(({ lifecycleUpdatedAt }) => addMilliseconds(lifecycleUpdatedAt, 1))
+    .reduce(getLaterStamp, truck.updatedAt);
+}
+
+function getRestoredState(context: SyncContext, type: RecordType, copy: ServerCopy): PendingChange['restored'] {
+  if ('createdBy' in copy) return { createdBy: copy.createdBy };
+  const hasPendingReading = context.records.outbox.get({ type, id: copy.id })?.data?.odometerKm !== undefined;
+  return type === 'truck' && !hasPendingReading ? { odometerReadAt: getOdometerReadAt(context, copy) } : undefined;
+}
+
 /** After a restore from a backup, the phone may hold the only copy of a record. Stamps are kept. */
 export function queueRecoveryChanges(context: SyncContext): void {
   const { records } = context;
@@ -28,8 +44,9 @@ export function queueRecoveryChanges(context: SyncContext): void {
       const pending = records.outbox.get({ type, id });
       const record = records.getRecord(type, id);
       const data = record ? pickWritableFields(type, record) : null;
+      const restored = getRestoredState(context, type, copy);
       // A pending change lacks what showed through from the copy, which the rebuild is about to replace.
-      writer.putChange({ type, id, updatedAt, isRecovery: !pending, ...pending, data });
+      writer.putChange({ type, id, updatedAt, isRecovery: !pending, restored, ...pending, data });
     });
   });
 }

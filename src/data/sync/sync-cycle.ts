@@ -9,16 +9,14 @@ export type SyncStep = () => Promise<void>;
 /** One pass: pull, push, the added steps, routes, push what those wrote, pull. */
 export class SyncCycle {
   readonly steps = new Map<string, SyncStep>();
+  readonly unsentWorkChecks: (() => boolean)[] = [];
   private readonly puller: RecordPuller;
 
   constructor(private readonly context: SyncContext) {
     this.puller = new RecordPuller(context);
   }
 
-  /**
-   * A refused pull or a failed step does not keep the rest from running: the first such error is thrown at the end.
-   * `access_revoked` is therefore thrown only after the remaining changes were offered to the server.
-   */
+  /** A refused pull or a failed step does not keep the rest from running: the first such error is thrown at the end. */
   async run(): Promise<void> {
     const { context, puller } = this;
     const errors: unknown[] = [];
@@ -40,7 +38,14 @@ export class SyncCycle {
     }
 
     if (hasPushed) await runStep(() => puller.pullRecords());
-    // A step that failed for another reason still has something to send, so the session must outlive this cycle.
-    if (errors.length > 0) throw errors.find((error) => !hasApiErrorCode(error, 'access_revoked')) ?? errors[0];
+    // `access_revoked` ends the session, so it is thrown only when nothing is left to send.
+    const failure = errors.find((error) => !hasApiErrorCode(error, 'access_revoked'));
+    if (failure) throw failure;
+    if (errors.length > 0 && !this.hasUnsentWork()) throw errors[0];
+  }
+
+  private hasUnsentWork(): boolean {
+    const hasUnsentChange = this.context.records.outbox.list().some(({ rejection }) => !rejection);
+    return hasUnsentChange || this.unsentWorkChecks.some((check) => check());
   }
 }

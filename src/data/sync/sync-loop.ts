@@ -69,6 +69,11 @@ export class SyncLoop {
     return () => this.cycle.steps.delete(name);
   }
 
+  /** An archived driver's session lasts while `hasUnsentWork` is true, for a queue that sends beside the cycle. */
+  deferRevocationWhile(hasUnsentWork: () => boolean): void {
+    this.cycle.unsentWorkChecks.push(hasUnsentWork);
+  }
+
   /** Polls at least every `intervalMs` in the foreground, until the returned function is called. */
   requestPolling(intervalMs: number): () => void {
     const request = { intervalMs };
