@@ -38,6 +38,29 @@ describe('amount notation', () => {
   });
 });
 
+describe('an amount whose scale depends on the purchase', () => {
+  it.each([
+    ['dois conto e meio de café', 250],
+    ['pedágio doze conto e meio', 1250],
+    ['dois conto e meio de diesel', 250000],
+    ['recebi onze e trezentos', 1130000],
+    ['diesel 2 300', 230000],
+    ['abasteci na bomba 2 300 reais', 30000],
+    ['coffee three fifty', 350],
+    ['hotel three fifty', 35000],
+    ['bala 75 centavos', 75],
+  ])('reads "%s" as %i cents', (text, amountCents) => {
+    expect(parseTestMessage(text)).toMatchObject([{ amountCents }]);
+  });
+
+  it.each(['diesel 1.8', 'recebi 6 e meio de frete', 'diesel 640200', 'oficina 1.20,00'])(
+    'leaves the implausible amount of "%s" empty',
+    (text) => {
+      expect(parseTestMessage(text)).toMatchObject([{ amountCents: null }]);
+    },
+  );
+});
+
 describe('calculated amounts', () => {
   it.each([
     ['abasteci 200 L a 6,159', 123180],
@@ -50,6 +73,11 @@ describe('calculated amounts', () => {
     ['frete de 30 toneladas a 200 a tonelada', 600000],
     ['recebi 70% do frete de 10 mil', 700000],
     ['almoço, dei 50 e voltou 14 de troco', 3600],
+    ['recebi metade do frete de 9 mil', 450000],
+    ['pedágio 17,40 x 2', 3480],
+    ['pedágio 17,40 duas vezes', 3480],
+    ['pedágio 5 eixos a 11,20', 5600],
+    ['coxinha 3 de 8 reais', 2400],
     ['oficina 300 no pix e 200 no dinheiro', 50000],
   ])('calculates "%s" as %i cents', (text, amountCents) => {
     expect(parseTestMessage(text)).toMatchObject([{ amountCents }]);
@@ -62,6 +90,7 @@ describe('calculated amounts', () => {
   it('keeps the total with its litres when another subject follows', () => {
     expect(parseTestMessage('abasteci 300 litros, deu 1800 e almocei')).toMatchObject([
       { liters: 300, amountCents: 180000 },
+      { categoryId: 'food', amountCents: null },
     ]);
   });
 
@@ -97,8 +126,23 @@ describe('numbers that are not money', () => {
     'do FH 540',
     'nota 48211',
     'com 20 de desconto',
+    'lâmpada h4',
+    'do 1620',
+    'dividido em 3',
   ])('ignores "%s"', (detail) => {
     expect(parseTestMessage(`conserto ${detail} deu 45`)).toMatchObject([{ amountCents: 4500 }]);
+  });
+
+  it.each([
+    'diesel 1.400, média deu 2,3',
+    'diesel 1.400 no posto da 163',
+    'pneu 1.400 em 4 parcelas de 350',
+    'pneu 1.400 x 4 no cartão',
+    'revisão de 90 mil 1.400',
+    'carreta 9 eixos pedágio de 1.400',
+    'diesel 1400 1400 reais',
+  ])('reads one amount in "%s"', (text) => {
+    expect(parseTestMessage(text)).toMatchObject([{ amountCents: 140000 }]);
   });
 
   it.each(['diesel S10 450', 'diesel s-500 450', 'ARLA 32 450'])('ignores the product number in "%s"', (text) => {

@@ -10,6 +10,8 @@ describe('category and kind', () => {
     ['almoço no posto 30', 'expense', 'food'],
     ['hotel com café da manhã 150', 'expense', 'lodging'],
     ['depois do almoço paguei 50 de pedágio', 'expense', 'toll'],
+    ['paguei 50 pra dormir no pátio', 'expense', 'lodging'],
+    ['parei pra dormir e jantei 32', 'expense', 'food'],
     ['capa de banco 150', 'expense', 'other'],
     ['recebi uma multa de 130', 'expense', 'other'],
     ['entrou um prego no pneu, 50 conto', 'expense', 'maintenance'],

@@ -25,6 +25,25 @@ describe('several entries', () => {
     expect(parseTestMessage('banho 10 pernoite 50')).toMatchObject([{ amountCents: 1000 }, { amountCents: 5000 }]);
   });
 
+  it.each([
+    ['café 3 janta 28', [300, 2800]],
+    ['pedágio 23,40 31,20', [2340, 3120]],
+    ['pedágios 22, 35 e 19', [2200, 3500, 1900]],
+    ['pedágio ida 40 volta 55', [4000, 5500]],
+    ['paguei 40 de pedágio e paguei 55', [4000, 5500]],
+    ['2 pedágios de 20 e 1 de 55', [4000, 5500]],
+    ['dois pedágios, um de 40 e outro de 55', [4000, 5500]],
+    ['janta 40 e 15 o banho', [4000, 1500]],
+    ['janta 40 o pudim foi 25', [4000, 2500]],
+    ['diesel 900 chiclete 5', [90000, 500]],
+    ['abasteci 900 mas o chiclete foi 5', [90000, 500]],
+    ['mercado 90 farmácia 40 cigarro 12', [9000, 4000, 1200]],
+    ['frete de 6000 e 400 de estadia', [600000, 40000]],
+    ['frete de 6000 e frete de 2000', [600000, 200000]],
+  ])('keeps every amount of "%s"', (text, expectedAmounts) => {
+    expect(parseTestMessage(text).map((entry) => entry.amountCents)).toEqual(expectedAmounts);
+  });
+
   it('repeats the category for an amount with no subject', () => {
     const entries = parseTestMessage('um pedágio de 24 e outro de 31');
 
@@ -64,6 +83,20 @@ describe('an entry with no amount', () => {
   ])('keeps "%s" with an empty amount', (text, categoryId) => {
     expect(parseTestMessage(text)).toMatchObject([{ categoryId, amountCents: null }]);
   });
+
+  it.each(['jantei e abasteci 900', 'jantei abasteci 900', 'paguei a janta e abasteci 900'])(
+    'keeps the meal beside the fuel in "%s"',
+    (text) => {
+      expect(parseTestMessage(text)).toMatchObject([
+        { categoryId: 'food', amountCents: null },
+        { categoryId: 'fuel', amountCents: 90000 },
+      ]);
+    },
+  );
+
+  it('is not added for an item that shares its verb with a priced one', () => {
+    expect(parseTestMessage('comprei luva e lâmpada 60')).toMatchObject([{ amountCents: 6000 }]);
+  });
 });
 
 describe('a message that is no entry', () => {
@@ -76,6 +109,7 @@ describe('a message that is no entry', () => {
     'ainda não recebi o saldo de 3 mil',
     'me ofereceram um frete de 7 mil',
     'o hotel aqui custa 200',
+    'a oficina pediu 2 mil mas não aceitei',
     'faltam 320 km',
     'chuva forte na 277',
     'I will refuel tomorrow',

@@ -2,6 +2,7 @@ import type { ExtractedEntry } from '../extracted-entry.ts';
 import { buildEntries } from './entries/build-entries.ts';
 import { groupSegments } from './entries/group-segments.ts';
 import { splitSegments } from './entries/split-segments.ts';
+import { splitUnpricedPurchases } from './entries/split-unpriced.ts';
 import type { MessageContext } from './message-context.ts';
 import { applyCorrections } from './terms/apply-corrections.ts';
 import { correctSpelling } from './terms/correct-spelling.ts';
@@ -33,5 +34,6 @@ function readTerms(text: string, context: MessageContext): Term[] {
 /** Returns the entries that a typed or transcribed message states, in order; none for a question, plan or greeting. */
 export function parseMessage(text: string, context: MessageContext): ExtractedEntry[] {
   const segments = splitSegments(readTerms(text, context));
-  return buildEntries(groupSegments(segments), text);
+  const groups = groupSegments(segments).flatMap(splitUnpricedPurchases);
+  return buildEntries(groups, text);
 }

@@ -9,6 +9,11 @@ import { isStatement } from './is-statement.ts';
 import { shareCities, shareDates } from './share-details.ts';
 import { listContentWords } from './term-kinds.ts';
 
+/** Below this, a number with no currency has lost its "mil": "diesel 1.5", "recebi 7 e meio". */
+const MIN_BARE_FUEL_OR_FREIGHT_CENTS = 2_000;
+/** No tank takes this much, so the number is an odometer reading or two numerals run together. */
+const MAX_FUEL_CENTS = 10_000_000;
+
 /** An amount with no words of its own continues the entry before it: "pedágio 23,40 e outro de 31". */
 function classifyGroup(terms: Term[], previous: Classification | undefined): Classification {
   const { kind, categoryId } = classifyEntry(terms);
@@ -18,7 +23,19 @@ function classifyGroup(terms: Term[], previous: Classification | undefined): Cla
   return isRepetition ? { kind: previous.kind, categoryId: previous.categoryId } : { kind, categoryId: 'other' };
 }
 
-/** Makes one entry of each group that reports a payment. An amount outside the limits stays empty. */
+function isPlausibleAmount(
+  amountCents: number | null,
+  categoryId: Classification['categoryId'],
+  terms: Term[],
+): boolean {
+  if (!amountCents || amountCents > LIMITS.maxAmountCents) return false;
+  if (categoryId === 'fuel' && amountCents > MAX_FUEL_CENTS) return false;
+  const hasCurrency = filterTerms(terms, 'amount').some((amount) => amount.hasCurrency);
+  const isLargeCategory = categoryId === 'fuel' || categoryId === 'freight';
+  return hasCurrency || !isLargeCategory || amountCents >= MIN_BARE_FUEL_OR_FREIGHT_CENTS;
+}
+
+/** Makes one entry of each group that reports a payment. An implausible amount stays empty, for the user to type. */
 export function buildEntries(groups: Term[][], text: string): ExtractedEntry[] {
   const dates = shareDates(groups);
   const cities = shareCities(groups);
@@ -30,7 +47,7 @@ export function buildEntries(groups: Term[][], text: string): ExtractedEntry[] {
     entries.push({
       kind,
       categoryId,
-      amountCents: amountCents && amountCents <= LIMITS.maxAmountCents ? amountCents : null,
+      amountCents: isPlausibleAmount(amountCents, categoryId, terms) ? amountCents : null,
       date: dates[index] ?? null,
       time: filterTerms(terms, 'time')[0]?.time ?? null,
       city: cities[index] ?? null,

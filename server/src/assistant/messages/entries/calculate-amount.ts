@@ -1,5 +1,8 @@
 import { maxBy, sumBy } from 'es-toolkit';
+import { compilePattern, matchesPattern } from '../terms/rewrite-terms.ts';
 import { filterTerms, type Numeral, type Term } from '../terms/term.ts';
+
+const HALF_OF_FREIGHT = compilePattern(String.raw`(?:metade do|half(?: of)? the) <freight:\S+>`);
 
 /** Rounds half up. `toPrecision` first removes the binary error that would turn 100.5 into 100.4999. */
 function convertToCents(value: number): number {
@@ -31,7 +34,9 @@ function subtractChange(terms: Term[]): number | undefined {
 function readFallbackAmount(terms: Term[]): number | undefined {
   const fallback = maxBy(filterTerms(terms, 'fallbackAmount'), ({ value }) => value);
   const [percentage] = filterTerms(terms, 'percentage');
-  return fallback && fallback.value * (percentage ? percentage.value / 100 : 1);
+  if (!fallback) return undefined;
+  if (percentage) return (fallback.value * percentage.value) / 100;
+  return matchesPattern(terms, HALF_OF_FREIGHT) ? fallback.value / 2 : fallback.value;
 }
 
 /** Speech drops a repeated "mil": in "frete de 10 mil, recebi 7" the 7 is 7,000. */
@@ -42,11 +47,9 @@ function restoreThousands({ value, hasCurrency }: Numeral, terms: Term[]): numbe
   return isPartOfThousands && !hasCurrency ? value * 1_000 : value;
 }
 
-/** A stated amount wins over quantity × price. Of several amounts, one with a currency wins, then the largest. */
+/** A stated amount wins over quantity × price. `terms` hold one purchase, so repeated amounts are equal. */
 export function calculateAmountCents(terms: Term[]): number | null {
-  const amounts = filterTerms(terms, 'amount');
-  const withCurrency = amounts.filter((amount) => amount.hasCurrency);
-  const stated = maxBy(withCurrency.length > 0 ? withCurrency : amounts, ({ value }) => value);
+  const stated = filterTerms(terms, 'amount').at(-1);
   const value =
     (stated && restoreThousands(stated, terms)) ??
     sumPartialAmounts(terms) ??

@@ -1,4 +1,4 @@
-import { maxBy, minBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit';
 import type { ExtractedEntry } from '../../extracted-entry.ts';
 import { compilePattern, matchesPattern } from '../terms/rewrite-terms.ts';
 import { filterTerms, hasTerm, SUBJECT_PRIORITY, type Term, type TermOfType } from '../terms/term.ts';
@@ -27,7 +27,14 @@ function getValueClause(terms: Term[]): Term[] {
 export function selectSubject(terms: Term[], kind?: Classification['kind']): TermOfType<'subject'> | undefined {
   const valueClause = new Set(getValueClause(terms));
   const subjects = filterTerms(terms, 'subject').filter((subject) => !kind || subject.kind === kind);
-  return maxBy(subjects, (subject) => subject.priority + (valueClause.has(subject) ? 0.5 : 0));
+  const topPriority = Math.max(...subjects.map((subject) => subject.priority));
+  const candidates = subjects.filter((subject) => subject.priority === topPriority);
+  return candidates.find((subject) => valueClause.has(subject)) ?? candidates[0];
+}
+
+/** Whether `terms` name a purchase outright, rather than hint at one. */
+export function hasOwnSubject(terms: Term[]): boolean {
+  return filterTerms(terms, 'subject').some((subject) => subject.priority > SUBJECT_PRIORITY.hint);
 }
 
 /** "Frete pago" and "freight paid" describe the freight; they do not say that the sender paid. */

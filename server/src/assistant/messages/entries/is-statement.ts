@@ -1,4 +1,5 @@
 import { filterTerms, hasTerm, SUBJECT_PRIORITY, type Term } from '../terms/term.ts';
+import { hasOwnSubject } from './classify-entry.ts';
 import { isBoundary, isCompletedAction, isValue, listContentWords } from './term-kinds.ts';
 
 /** A bare number after at most this many unknown words reads as an item and its price: "capa de banco 150". */
@@ -38,24 +39,28 @@ function isQuestion(terms: Term[]): boolean {
   return isSameClause && !isReported;
 }
 
+/** With no amount, a past-tense verb or a bare subject ("pedágio") is needed. */
+function isStatementWithoutAmount(terms: Term[]): boolean {
+  const hasObject = hasOwnSubject(terms) || hasTerm(terms, 'liters');
+  if (terms.some(isCompletedAction)) return hasObject || hasTerm(terms, 'paid', 'received');
+  if (hasTerm(terms, 'credited')) return filterTerms(terms, 'subject').some((subject) => subject.kind === 'revenue');
+  if (hasTerm(terms, 'unknownAmount')) return hasObject;
+  const isPriceQuote = hasTerm(terms, 'literPrice') && !hasTerm(terms, 'liters');
+  return hasObject && !isPriceQuote && !hasTerm(terms, 'status') && listContentWords(terms).length === 0;
+}
+
+function isStatementWithAmount(terms: Term[]): boolean {
+  if (hasOwnSubject(terms) || terms.some(isCompletedAction) || hasTerm(terms, 'credited', 'liters')) return true;
+  const isChat = hasTerm(terms, 'status');
+  const amounts = filterTerms(terms, 'amount', 'unitPrice');
+  if (amounts.some((amount) => amount.hasCurrency)) return !isChat || hasTerm(terms, 'subject', 'result');
+  if (isChat) return hasTerm(terms, 'result');
+  const isUnknownItem = amounts.length > 0 && listContentWords(terms).length <= MAX_UNKNOWN_ITEM_WORD_COUNT;
+  return hasTerm(terms, 'subject') || isUnknownItem;
+}
+
 /** Whether `terms` report money that was paid or received, rather than ask, plan, quote a price or chat. */
 export function isStatement(terms: Term[], amountCents: number | null): boolean {
   if (isQuestion(terms) || isUnrealized(terms)) return false;
-  const hasSubject = filterTerms(terms, 'subject').some((subject) => subject.priority > SUBJECT_PRIORITY.hint);
-  const contentWordCount = listContentWords(terms).length;
-  const isChat = hasTerm(terms, 'status');
-  if (amountCents === null) {
-    const hasObject = hasSubject || hasTerm(terms, 'liters');
-    if (terms.some(isCompletedAction)) return hasObject || hasTerm(terms, 'paid', 'received');
-    if (hasTerm(terms, 'credited')) return filterTerms(terms, 'subject').some((subject) => subject.kind === 'revenue');
-    if (hasTerm(terms, 'unknownAmount')) return hasObject;
-    return (
-      hasObject && contentWordCount === 0 && !isChat && (hasTerm(terms, 'liters') || !hasTerm(terms, 'literPrice'))
-    );
-  }
-  if (hasSubject || terms.some(isCompletedAction) || hasTerm(terms, 'credited', 'liters')) return true;
-  const amounts = filterTerms(terms, 'amount');
-  if (amounts.some((amount) => amount.hasCurrency)) return !isChat || hasTerm(terms, 'subject', 'result');
-  if (isChat) return hasTerm(terms, 'result');
-  return hasTerm(terms, 'subject') || (amounts.length > 0 && contentWordCount <= MAX_UNKNOWN_ITEM_WORD_COUNT);
+  return amountCents === null ? isStatementWithoutAmount(terms) : isStatementWithAmount(terms);
 }

@@ -1,7 +1,8 @@
 import { maxBy, range } from 'es-toolkit';
-import { hasTerm, SUBJECT_PRIORITY, type Term } from '../terms/term.ts';
+import { hasTerm, type Term } from '../terms/term.ts';
 import { ARTICLES, PREPOSITIONS } from '../vocabulary/common-words.ts';
-import { isBoundary, isValue } from './term-kinds.ts';
+import { hasOwnSubject } from './classify-entry.ts';
+import { isBoundary, isValue, listContentWords } from './term-kinds.ts';
 
 /** Bounds the work for each value, which keeps the time linear. */
 const MAX_SCORED_TERM_COUNT = 24;
@@ -21,12 +22,20 @@ const BOUNDARY_SCORES: Partial<Record<Term['type'], number>> = {
   result: 1,
   quantity: 1,
 };
-const SCORES = { subject: 10, hint: 4, trailingSubject: 5, brokenPhrase: -8, repeatedDetail: -6, lineBreak: 20 };
+const SCORES = {
+  subject: 10,
+  hint: 4,
+  unknownItem: 2,
+  trailingSubject: 3,
+  brokenPhrase: -8,
+  repeatedDetail: -6,
+  lineBreak: 20,
+};
 
 function scoreSubject(terms: Term[]): number {
-  if (hasTerm(terms, 'liters', 'literPrice')) return SCORES.subject;
-  if (terms.some((term) => term.type === 'subject' && term.priority > SUBJECT_PRIORITY.hint)) return SCORES.subject;
-  return hasTerm(terms, 'subject') ? SCORES.hint : 0;
+  if (hasOwnSubject(terms) || hasTerm(terms, 'liters', 'literPrice')) return SCORES.subject;
+  if (hasTerm(terms, 'subject')) return SCORES.hint;
+  return listContentWords(terms).length > 0 ? SCORES.unknownItem : 0;
 }
 
 /** A subject after its value: certain in "30 de almoço", possible in "30 almoço". */

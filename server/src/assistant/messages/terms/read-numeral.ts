@@ -17,6 +17,8 @@ function readDigits(terms: Term[], index: number): NumeralReading | null {
   const groups = symbol.split(/[.,]/);
   const endIndex = index + 1;
   if (groups.length === 1) return { value: Number(symbol), endIndex };
+  // A mistyped numeral such as "1.50,00" has no certain value; an amount of 0 is left empty.
+  if (groups.slice(1, -1).some((group) => group.length !== 3)) return { value: 0, endIndex };
   const decimalValue = Number(`${groups.slice(0, -1).join('')}.${groups.at(-1)}`);
   const isGrouped = /^[1-9]\d{0,2}((\.\d{3})+|(,\d{3})+)$/.test(symbol);
   return isGrouped ? { value: Number(groups.join('')), decimalValue, endIndex } : { value: decimalValue, endIndex };

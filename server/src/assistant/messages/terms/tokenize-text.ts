@@ -11,6 +11,7 @@ const CODE_PATTERNS = [
   /\d{3}\/\d{2}(?: ?r ?\d{2}(?:[.,]5)?|[ /]22[.,]5)?\b/, // tyre size
   /\d{3,4} ?[rx]2[024](?:[.,]5)?\b|r(?:17|22)[.,]5\b/, // tyre size without the aspect ratio
   /[468]x[24]\b(?![.,]\d)/, // drive axles
+  /h[1-7]\b(?![.,]\d)/, // bulb type
   /\d{4,5}-\d{4}\b/, // phone number
   /\d{1,2}[ºª°]/, // ordinal
 ];

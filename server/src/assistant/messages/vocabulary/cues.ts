@@ -75,6 +75,7 @@ export const CUE_RULES: [cue: Cue, patterns: string[]][] = [
         ofereceu, oferecendo, pagando, pedindo, cobrando, querem, se eu, me lembra, lembrete, a receber, pra receber,
         me deve, preciso de, de graca, gratis, subiu, aumentou, baixou, custa, tomorrow, next week, next month, quote,
         offered, offering, offer, if i, remind me, owes me, costs, went up`),
+      String.raw`(?:pediu|pediram|queria|queriam|orcou|quoted|asked)(?= <amount>(?: \S+){0,3} (?:nao|didnt) (?:fiz|quis|aceitei|paguei|pay|do))`,
       '(?:ta|esta|tao|vale|worth|is|are)(?: (?:a|por|custando|saindo|uns|caro|barato|at|now|<date>))*(?= <(?:amount|literPrice|unitPrice)>)',
     ],
   ],
@@ -99,9 +100,18 @@ export const CUE_RULES: [cue: Cue, patterns: string[]][] = [
   ['result', ['deu|ficou|saiu|foi|foram|fechou|came to|came out|was']],
   [
     'contrast',
-    ['mas|porem|so que|(?:com|with)(?: o| the| a)? (?:desconto|discount)|fez por|deixou por|fechei|acabou|chorei|but'],
+    [
+      'mas|porem|so que|(?:com|with)(?: o| the| a)? (?:desconto|discount)|fez por|deixou por|fechei|acabou|chorei|dividi|rachei|but',
+    ],
   ],
-  ['addition', ['mais(?! ou menos)|\\+|outr[oa]|depois(?! d[aeo] )|tambem|dai|plus|also|another|then']],
+  [
+    'addition',
+    [
+      'mais(?! ou menos)|\\+|outr[oa]|depois(?! d[aeo] )|tambem|dai|plus|also|another|then',
+      '(?<=e )uma?(?= de <amount>)',
+      String.raw`(?<=<amount> (?:\S+ ){0,3})(?:(?:a|na|o|no|the) )?(?:volta|segundo|terceiro|second|third)(?= (?:\S+ )?<amount>)`,
+    ],
+  ],
   [
     'status',
     [

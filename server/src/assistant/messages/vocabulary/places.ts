@@ -11,7 +11,7 @@ export const LOCATION_PREFIX =
 
 /** Words after which "de" introduces a town: "pedágio de Jacareí". */
 export const VENUE_PREFIX = compileEnding(
-  '(?:pedagio|praca|posto|porto|ceasa|balanca|patio|terminal|hotel|oficina|borracharia|rodoviaria) de',
+  '(?:pedagio|praca|posto|graal|shell|ipiranga|restaurante|churrascaria|pousada|porto|ceasa|balanca|patio|terminal|hotel|oficina|borracharia|rodoviaria) de',
 );
 
 /** Words that introduce a destination, or the name of a business, road or person. */
