@@ -1,6 +1,7 @@
 import { applyDeletion } from './apply-deletion.ts';
 import { applyTrip } from './apply-trip.ts';
 import { authorizeRecord, authorizeRecordType } from './authorize-change.ts';
+import { isSupersededByBalance, renumberBalance } from './balance-payments.ts';
 import { updateRecordVisibility } from './driver-visibility.ts';
 import type { ParsedChange, Upsert } from './parse-change.ts';
 import type { PushContext } from './push-context.ts';
@@ -38,7 +39,13 @@ export async function applyChange(context: PushContext, change: ParsedChange): P
   const { store } = context;
   const { type, id, updatedAt } = change;
   authorizeRecordType(context, change);
-  if (await store.getTombstone(type, id)) return false;
+  const tombstone = await store.getTombstone(type, id);
+  if (tombstone) {
+    const renumberedChange = renumberBalance(change, tombstone.updatedAt);
+    if (renumberedChange) await applyChange(context, renumberedChange);
+    return false;
+  }
+  if (await isSupersededByBalance(context, change)) return false;
 
   await authorizeRecord(context, change);
 
