@@ -41,6 +41,19 @@ it("rejects with offline on a captive portal's page", async () => {
   await expect(client.getAccount()).rejects.toMatchObject({ code: 'offline' });
 });
 
+it('rejects with offline when a download is shorter than its Content-Length', async () => {
+  const response = new Response(null, { headers: { 'Content-Length': '1000' } });
+  jest.spyOn(response, 'arrayBuffer').mockResolvedValue(new ArrayBuffer(400));
+
+  await expect(createClient(async () => response).downloadMedia('key')).rejects.toMatchObject({ code: 'offline' });
+});
+
+it('rejects with offline when the connection drops before the first byte of a JSON body', async () => {
+  const client = createClient(async () => new Response('', { headers: { 'Content-Type': 'application/json' } }));
+
+  await expect(client.getAccount()).rejects.toMatchObject({ code: 'offline' });
+});
+
 it("does not take a proxy's 401 for an expired session", async () => {
   const client = createClient(async () => new Response('Unauthorized', { status: 401 }));
 

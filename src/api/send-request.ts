@@ -29,6 +29,19 @@ function createResponseError({ error, response }: RequestResult<unknown>): ApiEr
   return new ApiError(error?.code ?? fallbackCode, error?.message ?? `unexpected HTTP status ${response.status}`);
 }
 
+/** On Android, Expo's fetch resolves a body read with the bytes that arrived before a disconnect or an abort. */
+function checkBodyComplete<Data>(result: RequestResult<Data>): RequestResult<Data> {
+  const { data, response } = result;
+  const expectedByteCount = Number(response.headers.get('Content-Length'));
+  if (data instanceof ArrayBuffer && data.byteLength < expectedByteCount) {
+    throw new Error(`the body has ${data.byteLength} of ${expectedByteCount} bytes`);
+  }
+  // Partial JSON fails to parse, but openapi-fetch reads an empty body as no data.
+  const isJson = response.headers.get('Content-Type')?.startsWith('application/json');
+  if (response.ok && isJson && data === undefined) throw new Error('the JSON body is empty');
+  return result;
+}
+
 /** Runs one openapi-fetch call under a timeout. Every failure is an `ApiError`. */
 export async function sendRequest<Data>(
   { fetch, token, timeoutMs }: Transport,
@@ -46,6 +59,7 @@ export async function sendRequest<Data>(
 
   const headers: Record<string, string> = token === null ? {} : { Authorization: `Bearer ${token}` };
   const result = await call({ fetch: fetchHeaders, signal: abortController.signal, headers })
+    .then(checkBodyComplete)
     .catch((cause: unknown) => {
       throw abortController.signal.aborted
         ? new ApiError('timeout', `no complete response within timeoutMs ${timeoutMs}`, { cause })
