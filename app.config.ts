@@ -74,8 +74,11 @@ const config: ExpoConfig = {
       monochromeImage: './assets/monochrome-icon.png',
       backgroundColor: BRAND_BLUE,
     },
-    // expo-task-manager schedules persisted jobs, which throws without this permission.
-    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+    permissions: [
+      'android.permission.POST_NOTIFICATIONS',
+      // expo-task-manager schedules persisted jobs, which throws without this permission.
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+    ],
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
@@ -123,8 +126,9 @@ const config: ExpoConfig = {
 export default function createConfig({ projectRoot }: ConfigContext): ExpoConfig {
   // The dev entry, a second project root, shares this file and has a default address.
   const isProductionBundle = process.env.NODE_ENV === 'production' && projectRoot === __dirname;
-  if (isProductionBundle && !process.env.EXPO_PUBLIC_API_URL) {
-    throw new Error("EXPO_PUBLIC_API_URL must be set to the API's address for a production bundle");
+  // A release refuses cleartext HTTP, which would look like a phone that is always offline.
+  if (isProductionBundle && !process.env.EXPO_PUBLIC_API_URL?.startsWith('https://')) {
+    throw new Error("EXPO_PUBLIC_API_URL must be set to the API's https:// address for a production bundle");
   }
   return withMapsKeyCheck({ ...config });
 }

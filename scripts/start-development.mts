@@ -15,6 +15,9 @@ function findLanAddress(): string {
 const host = options.phone ? findLanAddress() : '127.0.0.1';
 const port = process.env.PORT ?? '3000';
 
+// Expo prints localhost, even with --lan.
+if (options.phone) console.log(`Enter http://${host}:8081 in the development build on the phone.`);
+
 const { result } = concurrently(
   [
     { name: 'api', command: 'npm run --silent dev --prefix server', env: { HOST: host, PORT: port } },

@@ -35,6 +35,7 @@ describe('the Android manifest', () => {
       'FOREGROUND_SERVICE_LOCATION',
       'INTERNET',
       'MODIFY_AUDIO_SETTINGS',
+      'POST_NOTIFICATIONS',
       'RECEIVE_BOOT_COMPLETED',
       'RECORD_AUDIO',
       'VIBRATE',

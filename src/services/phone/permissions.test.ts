@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import { check, requestMultiple } from 'react-native-permissions';
+import { check, requestMultiple, requestNotifications } from 'react-native-permissions';
 import { phonePermissions } from './permissions';
 
 jest.mock('react-native-permissions', () => jest.requireActual('react-native-permissions/mock'));
@@ -48,4 +48,20 @@ it('requests precise and approximate location together on Android', async () => 
     'android.permission.ACCESS_FINE_LOCATION',
     'android.permission.ACCESS_COARSE_LOCATION',
   ]);
+});
+
+it('asks to show the tracking notification along with background location on Android', async () => {
+  setAndroidVersion(34);
+  jest.mocked(requestNotifications).mockClear();
+
+  await phonePermissions.requestPermission('backgroundLocation');
+
+  expect(requestNotifications).toHaveBeenCalledTimes(1);
+});
+
+it('grants background location although notifications are refused', async () => {
+  setAndroidVersion(34);
+  jest.mocked(requestNotifications).mockResolvedValueOnce({ status: 'blocked', settings: {} });
+
+  expect(await phonePermissions.requestPermission('backgroundLocation')).toBe('granted');
 });

@@ -7,6 +7,7 @@ import {
   type PermissionStatus as SystemStatus,
   request,
   requestMultiple,
+  requestNotifications,
 } from 'react-native-permissions';
 import type { PermissionName, Permissions, PermissionStatus } from '../permissions';
 
@@ -41,6 +42,8 @@ function getSystemPermission(name: PermissionName): Permission {
 }
 
 async function requestSystemPermission(permission: Permission): Promise<SystemStatus> {
+  // Android 13 hides the tracking notification without this permission. Tracking works whatever the answer.
+  if (permission === ANDROID.ACCESS_BACKGROUND_LOCATION) await requestNotifications();
   if (permission !== ANDROID.ACCESS_FINE_LOCATION) return request(permission);
   // Android 12 ignores a request for precise location that does not also ask for approximate location.
   const statuses = await requestMultiple([ANDROID.ACCESS_FINE_LOCATION, ANDROID.ACCESS_COARSE_LOCATION]);
