@@ -7,7 +7,7 @@ jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: () => false,
 }));
-jest.mock('moti', () => ({ MotiView: jest.requireActual('react-native').View }));
+jest.mock('moti/author', () => ({ useMotify: () => ({ style: {} }) }));
 jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
 jest.mock(
   'react-native-safe-area-context',

@@ -1,6 +1,6 @@
-import { MotiView } from 'moti';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { MotionView } from '@/components/ui/motion-view';
 import { Text } from '@/components/ui/text';
 import { ReplyBubble } from './bubble-frames';
 
@@ -12,14 +12,14 @@ export function TypingIndicator({ label }: { label: string }): ReactElement {
     <ReplyBubble className="flex-row items-center self-start">
       <View aria-hidden className="flex-row gap-1">
         {DOT_DELAYS_MS.map((delay) => (
-          <MotiView
+          <MotionView
             key={delay}
             from={{ opacity: 0.25 }}
             animate={{ opacity: 1 }}
             transition={{ type: 'timing', duration: PULSE_DURATION_MS, delay, loop: true }}
           >
             <View className="size-2 rounded-full bg-accent" />
-          </MotiView>
+          </MotionView>
         ))}
       </View>
       <Text tone="muted">{label}</Text>
