@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { Text } from './text';
 
 export interface FieldMessages {
@@ -15,6 +16,11 @@ export function FieldMessage({
   hint,
   className,
 }: FieldMessages & { className?: string }): ReactElement | null {
+  // Text ignores aria-live on a phone, and iOS has no live regions.
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
+
   const message = error ?? warning ?? hint;
   if (!message) return null;
   const noticeTone = warning ? 'warning' : 'muted';
@@ -23,7 +29,6 @@ export function FieldMessage({
       variant="secondary"
       tone={error ? 'negative' : noticeTone}
       role={error ? 'alert' : undefined}
-      aria-live="polite"
       className={className}
     >
       {message}

@@ -12,13 +12,26 @@ interface ListRowProps {
   leading?: ReactNode;
   /** A pressable row shows a chevron when this is omitted. */
   trailing?: ReactNode;
+  isSelected?: boolean;
   onPress?: () => void;
 }
 
-export function ListRow({ title, titleTone, subtitle, leading, trailing, onPress }: ListRowProps): ReactElement {
+export function ListRow({
+  title,
+  titleTone,
+  subtitle,
+  leading,
+  trailing,
+  isSelected,
+  onPress,
+}: ListRowProps): ReactElement {
   const Container = onPress ? PressableScale : View;
   return (
-    <Container className="min-h-14 flex-row items-center gap-3 py-3" {...(onPress && { onPress })}>
+    <Container
+      aria-selected={isSelected}
+      className="min-h-14 flex-row items-center gap-3 py-3"
+      {...(onPress && { onPress })}
+    >
       {leading}
       <View className="flex-1">
         <Text variant="label" tone={titleTone} numberOfLines={2}>

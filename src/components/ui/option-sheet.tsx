@@ -57,6 +57,7 @@ function OptionList<Value>({ options, value, onSelect, createAction, onClose }: 
             subtitle={option.description}
             leading={option.leading}
             trailing={option.value === value ? <Icon icon={Check} color="accent" /> : null}
+            isSelected={option.value === value}
             onPress={() => closeAndRun(() => onSelect(option.value))}
           />
         ))}

@@ -18,6 +18,7 @@ export function ProgressBar({ fraction, label, color = 'accent', markerIcon }: P
   const backgroundColor = useThemeColor(color);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -1,23 +1,17 @@
-import {
-  BottomSheetBackdrop,
-  type BottomSheetBackdropProps,
-  BottomSheetModal,
-  BottomSheetScrollView,
-} from '@gorhom/bottom-sheet';
+import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { createContext, type ReactElement, type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Platform, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CARD_GAP, GUTTER } from '@/theme/layout';
 import { ENTER_TIMING } from '@/theme/motion';
-import { useThemeColor } from '@/theme/use-theme-colors';
+import { SheetLayer } from './sheet-layers';
+import { SheetBackdrop, SheetBackground, SheetHandle } from './sheet-parts';
 import { hideSnackbar } from './snackbar';
 import { Text } from './text';
 import { useTopInset } from './use-screen-insets';
 
 const TALL_SNAP_POINTS = ['90%'];
-const SHEET_RADIUS = 28;
 
 /** Controls take the inset surface inside a sheet, whose own colour is the card's. */
 export const IsInSheetContext = createContext(false);
@@ -29,6 +23,8 @@ export interface SheetProps {
   title: string;
   /** Keeps one height, for content that changes as the user types. */
   isTall?: boolean;
+  /** Turns the downward swipe off, and leaves it to `onClose` whether a tap outside closes the sheet. */
+  isGuarded?: boolean;
   /** Mounted only while the sheet shows, outside the screen's navigation context. */
   children: ReactNode;
 }
@@ -37,19 +33,6 @@ export function Sheet(props: SheetProps): ReactElement | null {
   const [isMounted, setIsMounted] = useState(false);
   if (props.isOpen && !isMounted) setIsMounted(true);
   return isMounted ? <PresentedSheet {...props} onHidden={() => setIsMounted(false)} /> : null;
-}
-
-function Backdrop(props: BottomSheetBackdropProps): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      accessibilityLabel={t('common.close')}
-      accessibilityHint=""
-    />
-  );
 }
 
 function useAndroidBackButton(onPress: () => void): void {
@@ -70,6 +53,7 @@ function PresentedSheet({
   onHidden,
   title,
   isTall = false,
+  isGuarded = false,
   children,
 }: SheetProps & { onHidden: () => void }): ReactElement {
   const modalRef = useRef<BottomSheetModal>(null);
@@ -92,19 +76,21 @@ function PresentedSheet({
     <BottomSheetModal
       ref={modalRef}
       accessible={false}
+      // null drops the library's English label and its slider role.
+      accessibilityLabel={null}
+      accessibilityRole={null}
       stackBehavior="push"
       enableDynamicSizing={!isTall}
       snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
       topInset={useTopInset()}
       animationConfigs={ENTER_TIMING}
-      backdropComponent={Backdrop}
-      backgroundStyle={{
-        backgroundColor: useThemeColor('card'),
-        borderRadius: 0,
-        borderTopLeftRadius: SHEET_RADIUS,
-        borderTopRightRadius: SHEET_RADIUS,
-      }}
-      handleIndicatorStyle={{ backgroundColor: useThemeColor('border'), width: 40 }}
+      containerComponent={SheetLayer}
+      enablePanDownToClose={!isGuarded}
+      backdropComponent={
+        isGuarded ? (props) => <SheetBackdrop {...props} pressBehavior={0} onPress={onClose} /> : SheetBackdrop
+      }
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
       onDismiss={() => {
         if (isOpenRef.current) onClose();
         onHidden();
@@ -115,6 +101,8 @@ function PresentedSheet({
           role="dialog"
           aria-modal
           aria-label={title}
+          collapsable={false}
+          onAccessibilityEscape={onClose}
           // A closing sheet takes no second tap on its button.
           style={{ gap: CARD_GAP, paddingHorizontal: GUTTER, paddingBottom, pointerEvents: isOpen ? 'auto' : 'none' }}
         >

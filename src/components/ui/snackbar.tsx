@@ -1,14 +1,17 @@
 import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { UNDO_DURATION_MS } from '@/data/sync/undo-hold';
+import { GUTTER } from '@/theme/layout';
 import { Entrance } from './entrance';
 import { PressableScale } from './pressable-scale';
 import { Text } from './text';
 
 /** Clears the tab bar and a screen's main action. */
 const BOTTOM_OFFSET = 88;
+const FRAME_STYLE = { position: 'absolute', left: GUTTER, right: GUTTER, pointerEvents: 'box-none' } as const;
 
 interface Snackbar {
   message: string;
@@ -28,7 +31,7 @@ export function hideSnackbar(): void {
 
 export function SnackbarHost(): ReactElement | null {
   const { snackbar } = useSnackbarStore();
-  const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
+  const bottomInset = useSafeAreaInsets().bottom;
 
   useEffect(() => {
     if (!snackbar) return;
@@ -39,7 +42,7 @@ export function SnackbarHost(): ReactElement | null {
   if (!snackbar) return null;
   const { message, action } = snackbar;
   return (
-    <View className="absolute inset-x-5" style={{ bottom, pointerEvents: 'box-none' }}>
+    <KeyboardStickyView offset={{ opened: bottomInset }} style={[FRAME_STYLE, { bottom: bottomInset + BOTTOM_OFFSET }]}>
       <Entrance key={message}>
         <View role="status" className="min-h-14 flex-row items-center gap-2 rounded-tile bg-foreground px-4 shadow-lg">
           <Text tone="background" className="flex-1 py-3 font-medium">
@@ -60,6 +63,6 @@ export function SnackbarHost(): ReactElement | null {
           )}
         </View>
       </Entrance>
-    </View>
+    </KeyboardStickyView>
   );
 }

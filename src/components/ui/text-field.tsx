@@ -47,6 +47,7 @@ export function TextField({
         {prefix !== undefined && <Text tone="muted">{prefix}</Text>}
         <BareInput
           aria-label={label}
+          accessibilityHint={error ?? warning}
           className="flex-1 self-stretch py-3 font-medium"
           onFocus={(event) => {
             setIsFocused(true);

@@ -31,14 +31,18 @@ const textStyles = tv({
   defaultVariants: { variant: 'body', tone: 'foreground' },
 });
 
+// Fitting scales the font but not a set line height, so a frame that rounds below that height shrinks the text to 4 pt.
+const FITTED_STYLE = { lineHeight: undefined };
+
 export type TextProps = NativeTextProps & VariantProps<typeof textStyles>;
 export type Tone = NonNullable<TextProps['tone']>;
 
-export function Text({ variant, tone, className, ...props }: TextProps): ReactElement {
+export function Text({ variant, tone, className, style, ...props }: TextProps): ReactElement {
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       className={textStyles({ variant, tone, className })}
+      style={props.adjustsFontSizeToFit ? [FITTED_STYLE, style] : style}
       {...props}
     />
   );

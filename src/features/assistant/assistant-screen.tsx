@@ -2,6 +2,7 @@ import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import type { FlatList } from 'react-native-gesture-handler';
 import { disableMaintenanceNotice, GiftedChat, type IMessage } from 'react-native-gifted-chat';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useTopInset } from '@/components/ui/use-screen-insets';
@@ -44,6 +45,7 @@ function DayLabel({ createdAt }: { createdAt: Date | number }): ReactElement {
 export function AssistantScreen(): ReactElement {
   const messages = useMessages();
   const topInset = useTopInset();
+  const windowInsets = useSafeAreaInsets();
   const [headerHeight, setHeaderHeight] = useState(0);
   const composerRef = useRef<ComposerHandle>(null);
   const listRef = useRef<FlatList<ChatItem>>(null!);
@@ -53,6 +55,11 @@ export function AssistantScreen(): ReactElement {
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0 });
   }, [latestMessageId]);
+
+  /** GiftedChat has its own SafeAreaProvider, whose insets are 0, but a sheet opened from the chat spans the window. */
+  function provideWindowInsets(content: ReactElement): ReactElement {
+    return <SafeAreaInsetsContext value={windowInsets}>{content}</SafeAreaInsetsContext>;
+  }
 
   function renderItem({ message }: ChatItem): ReactElement {
     if (message) return <MessageRow message={message} />;
@@ -73,10 +80,10 @@ export function AssistantScreen(): ReactElement {
         isDayAnimationEnabled={false}
         disableKeyboardProvider
         keyboardAvoidingViewProps={{ keyboardVerticalOffset: topInset + headerHeight }}
-        renderMessage={({ currentMessage }) => renderItem(currentMessage)}
+        renderMessage={({ currentMessage }) => provideWindowInsets(renderItem(currentMessage))}
         renderDay={({ createdAt }) => <DayLabel createdAt={createdAt} />}
         renderTypingIndicator={() => null}
-        renderInputToolbar={() => <Composer ref={composerRef} />}
+        renderInputToolbar={() => provideWindowInsets(<Composer ref={composerRef} />)}
       />
     </Screen>
   );

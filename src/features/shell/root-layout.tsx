@@ -6,6 +6,7 @@ import { type ReactElement, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { ConfirmationHost } from '@/components/ui/confirmation';
+import { ScreenLayer } from '@/components/ui/sheet-layers';
 import { SnackbarHost } from '@/components/ui/snackbar';
 import { useSessionState } from '@/data/hooks/use-session';
 import { TripTracker } from '@/data/tracking/trip-tracker';
@@ -36,15 +37,17 @@ export function RootLayout(): ReactElement | null {
           <ThemeProvider value={{ ...navigationTheme, colors: { ...navigationTheme.colors, background } }}>
             <StatusBar style={isDark ? 'light' : 'dark'} />
             <BottomSheetModalProvider>
-              <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
-                <Stack.Protected guard={isSignedIn}>
-                  <Stack.Screen name="(app)" />
-                  <Stack.Screen name="+not-found" />
-                </Stack.Protected>
-                <Stack.Protected guard={!isSignedIn}>
-                  <Stack.Screen name="(auth)" />
-                </Stack.Protected>
-              </Stack>
+              <ScreenLayer>
+                <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
+                  <Stack.Protected guard={isSignedIn}>
+                    <Stack.Screen name="(app)" />
+                    <Stack.Screen name="+not-found" />
+                  </Stack.Protected>
+                  <Stack.Protected guard={!isSignedIn}>
+                    <Stack.Screen name="(auth)" />
+                  </Stack.Protected>
+                </Stack>
+              </ScreenLayer>
               <ConfirmationHost />
             </BottomSheetModalProvider>
             <SnackbarHost />

@@ -39,7 +39,7 @@ export function AmountInput({ autoFocus }: { autoFocus: boolean }): ReactElement
     <Pressable
       accessible={false}
       tabIndex={-1}
-      className="min-h-24 items-center justify-center outline-none"
+      className="min-h-24 items-center justify-center web:outline-none"
       onPress={() => inputRef.current?.focus()}
     >
       <View className="flex-row items-baseline">
