@@ -10,13 +10,16 @@ export function useLaunch(): boolean {
   const [outcome, setOutcome] = useState<{ error?: unknown } | null>(null);
 
   useEffect(() => {
-    Promise.all([sessionController.restore(), services.loadFonts()])
-      .then(
-        () => setOutcome({}),
-        (error: unknown) => setOutcome({ error }),
-      )
-      .finally(hideAsync);
+    Promise.all([sessionController.restore(), services.loadFonts()]).then(
+      () => setOutcome({}),
+      (error: unknown) => setOutcome({ error }),
+    );
   }, [services, sessionController]);
+
+  // After the first screen has rendered, so that no blank frame shows. On a failure the error boundary hides it.
+  useEffect(() => {
+    if (outcome) void hideAsync();
+  }, [outcome]);
 
   if (outcome?.error) throw outcome.error;
   return outcome !== null;
