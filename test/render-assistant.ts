@@ -1,22 +1,16 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 import type { Draft } from '@/domain/records';
 import { buildReply } from './assistant-phone';
 import { buildDraft } from './record-builders';
 import { renderApp } from './render-app';
+import { flushUpdates, pressControl, typeText } from './user-actions';
 
 type RenderOptions = NonNullable<Parameters<typeof renderApp>[1]>;
-
-export const advanceTime = (durationMs = 100) => act(() => jest.advanceTimersByTimeAsync(durationMs));
-
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-}
 
 /** The chat draws nothing until it has a height. */
 export async function layOutChat() {
   fireEvent(screen.getByTestId('GC_WRAPPER'), 'layout', { nativeEvent: { layout: { width: 390, height: 700 } } });
-  await advanceTime();
+  await flushUpdates();
 }
 
 export function createAssistantHandlers(drafts: Draft[] = [buildDraft()]) {
@@ -37,6 +31,6 @@ export async function renderAssistant({ drafts, handlers, ...options }: RenderOp
 }
 
 export async function typeAndSend(text = 'abasteci 620 reais') {
-  fireEvent.changeText(screen.getByLabelText('Mensagem'), text);
-  await pressButton('Enviar');
+  await typeText('Mensagem', text);
+  await pressControl('Enviar');
 }

@@ -4,18 +4,16 @@ import {
   chooseFixture,
   createOwnerOnTrip,
   exhaustFreeMessages,
+  getButton,
   holdButton,
+  READING_TIMEOUT,
   ROADSIDE_PHONE,
 } from '../support/assistant-steps';
 import { openApp, test } from '../support/fixtures';
 import { createOwner, pullRecords } from '../support/test-users';
 
-/** Reading waits for the OCR worker to start. */
-const READING_TIMEOUT = { timeout: 80_000 };
-
 test.use(ROADSIDE_PHONE);
 
-const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const getDraft = (page: Page) => page.getByRole('group', { name: 'Rascunho' });
 
 async function sendText(page: Page, text: string) {

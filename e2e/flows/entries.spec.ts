@@ -1,10 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 import { buildEntry, buildTruck } from '../../test/record-builders';
 import { API_URL } from '../support/addresses';
+import { chooseFixture, getButton } from '../support/assistant-steps';
 import { openApp, test } from '../support/fixtures';
 import { createOwner, pullRecords, pushRecords, type TestUser } from '../support/test-users';
-
-const PHOTO_PATH = 'server/test/fixtures/fuel-receipt.jpg';
 
 /** An owner with a R$ 50 toll this month, on Home. */
 async function openHome(page: Page) {
@@ -28,11 +27,9 @@ async function fillNewEntry(page: Page, amount: string) {
 
 async function saveEntryWithPhoto(page: Page) {
   await fillNewEntry(page, '620');
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Galeria' }).click();
-  await (await fileChooser).setFiles(PHOTO_PATH);
+  await chooseFixture(page, getButton(page, 'Galeria'), 'fuel-receipt.jpg');
   await expect(page.getByText('1 de 5')).toBeVisible();
-  await page.getByRole('button', { name: 'Salvar', exact: true }).click();
+  await getButton(page, 'Salvar').click();
   await expect(getEntryRow(page, 'Combustível').getByLabel('1 recibo')).toBeVisible();
 }
 
@@ -50,7 +47,7 @@ test('an entry added offline is pending, then syncs on reconnect', async ({ page
   const owner = await openHome(page);
   await context.setOffline(true);
   await fillNewEntry(page, '620');
-  await page.getByRole('button', { name: 'Salvar', exact: true }).click();
+  await getButton(page, 'Salvar').click();
   await expect(getEntryRow(page, 'Combustível')).toContainText('pendente');
 
   await context.setOffline(false);
@@ -130,7 +127,7 @@ test.describe('with the camera permission', () => {
 
     await page.getByRole('button', { name: 'Foto', exact: true }).click();
     await page.getByRole('button', { name: 'Tirar foto' }).click();
-    await page.getByRole('button', { name: 'Salvar', exact: true }).click();
+    await getButton(page, 'Salvar').click();
 
     expect(await getMediaStatus(owner, await waitForStorageKey(owner))).toBe(200);
   });

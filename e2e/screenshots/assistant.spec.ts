@@ -1,21 +1,20 @@
 import { expect, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
-import { buildDraft } from '../../test/record-builders';
+import { buildActiveTrip, buildDraft, buildTruck } from '../../test/record-builders';
 import {
   chooseFixture,
   createOwnerOnTrip,
   exhaustFreeMessages,
+  getButton,
   holdButton,
+  READING_TIMEOUT,
   ROADSIDE_PHONE,
 } from '../support/assistant-steps';
 import { openApp } from '../support/fixtures';
 import { test } from '../support/screenshot-fixtures';
-import { createOwner } from '../support/test-users';
+import { createDriver, createOwner, pushRecords } from '../support/test-users';
 
 const MESSAGES_URL = '**/assistant/messages';
-const READING_TIMEOUT = { timeout: 80_000 };
-
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 async function sendText(page: Page, t: TFunction, text: string) {
   await page.getByRole('textbox', { name: t('assistant.composer.label') }).fill(text);
@@ -68,6 +67,30 @@ test.describe('with permissions', () => {
     await chooseFixture(page, getButton(page, t('media.chooseFromGallery')), 'fuel-receipt.jpg');
     await expect(confirmButton).toBeVisible(READING_TIMEOUT);
     await captureScreen('assistant-duplicate', { height: 1200 });
+  });
+
+  test('assistant driver', async ({ page, t, captureScreen }) => {
+    const owner = await createOwner({ pro: true });
+    const driver = await createDriver(owner);
+    const trip = buildActiveTrip({ driverId: driver.driverId, startedAt: new Date(Date.now() - 60_000).toISOString() });
+    await pushRecords(owner, { truck: [buildTruck()], trip: [trip] });
+    await openApp(page, driver, '/assistant');
+    await sendText(page, t, t('assistant.welcome.examples.fuel'));
+    await getButton(page, t('common.confirm')).click();
+    await expect(page.getByText(t('assistant.saved.onTrip'))).toBeVisible();
+    await captureScreen('assistant-driver');
+  });
+
+  test('assistant payment proof', async ({ page, t, captureScreen }) => {
+    await openApp(page, await createOwnerOnTrip(), '/assistant');
+    const draft = buildDraft({ kind: 'revenue', categoryId: 'freight', amountCents: 1_000_000, tripId: 'trip-1' });
+    await scriptAnswer(page, 200, { transcript: null, drafts: [draft] });
+    await chooseFixture(page, getButton(page, t('assistant.composer.pdf')), 'fuel-receipt.pdf');
+    await expect(page.getByText(t('assistant.payment.fileStaysInChat'))).toBeVisible();
+    await captureScreen('assistant-payment-proof');
+
+    await page.getByText(t('assistant.payment.asRevenue')).click();
+    await captureScreen('assistant-freight');
   });
 
   test('assistant hold on Home', async ({ page, t, captureScreen }) => {
@@ -124,7 +147,7 @@ test('assistant amount', async ({ page, t, captureScreen }) => {
   await captureScreen('assistant-no-amount');
 
   await getButton(page, t('assistant.draft.enterAmount')).click();
-  await page.getByRole('textbox', { name: t('assistant.draft.amount') }).fill('1000000');
+  await page.getByRole('textbox', { name: t('entries.amount') }).fill('1000000');
   await captureScreen('assistant-amount-sheet');
   await getButton(page, t('assistant.draft.useAmount')).click();
   await expect(page.getByRole('dialog')).toBeHidden();

@@ -4,6 +4,9 @@ import { callApi, createOwner, pushRecords, type TestUser } from './test-users';
 
 const HOUR_MS = 3_600_000;
 
+/** Reading waits for the OCR worker to start. */
+export const READING_TIMEOUT = { timeout: 80_000 };
+
 /** A phone in Rio Verde, GO, with the microphone, the camera and the position allowed. */
 export const ROADSIDE_PHONE = {
   permissions: ['microphone', 'camera', 'geolocation'],
@@ -38,6 +41,10 @@ export async function exhaustFreeMessages(user: TestUser, messageCount: number) 
   for (let index = 0; index < messageCount; index += 1) {
     await callApi(user, 'POST', '/assistant/messages', { id: `m${index}`, text: 'oi', sentAt: new Date() });
   }
+}
+
+export function getButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true });
 }
 
 /** Presses `button` until the timer shows one second, and leaves it pressed. */

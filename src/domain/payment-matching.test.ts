@@ -1,5 +1,5 @@
 import { buildActiveTrip, buildDraft, buildFinishedTrip, buildPayment, buildTrip } from '@test/record-builders';
-import { proposePayment } from './payment-matching';
+import { proposePartialPayment, proposePayment } from './payment-matching';
 
 const activeTrip = buildActiveTrip({ id: 'active', freightCents: 1_000_000 });
 const finishedTrip = buildFinishedTrip({
@@ -46,4 +46,15 @@ it.each([
 it('proposes no payment on an unlinked trip that is paid', () => {
   const payments = [buildPayment({ tripId: 'finished', amountCents: 800_000 })];
   expect(proposeTripId({ amountCents: 800_000 }, [finishedTrip], payments)).toBeNull();
+});
+
+it.each([
+  ['a first part of the freight', { tripId: 'active', amountCents: 700_000 }, 'advance'],
+  ['a part after the advance', { tripId: 'finished', amountCents: 100_000 }, 'balance'],
+  ['more than the trip is owed', { tripId: 'finished', amountCents: 300_000 }, undefined],
+  ['an entry without a trip', { tripId: null, amountCents: 100_000 }, undefined],
+])('gives the type of a partial payment for %s', (_, draftFields, expectedType) => {
+  const draft = buildDraft({ kind: 'revenue', categoryId: 'freight', ...draftFields });
+  const proposal = proposePartialPayment(draft, [activeTrip, finishedTrip], [finishedTripAdvance]);
+  expect(proposal?.paymentType).toBe(expectedType);
 });

@@ -1,6 +1,7 @@
 import { calculateTripBalances, type TripBalance } from './payments';
 import type { Draft, Payment, PaymentType, Trip } from './records';
 import { compareStrings, foldText } from './text-folding';
+import { getTripTimestamp } from './trip-order';
 
 /** Pay for waiting is new revenue, not part of the agreed freight. */
 const WAITING_PAY = /\b(estadias?|diarias?|waiting|detention|demurrage)\b/;
@@ -37,10 +38,6 @@ function calculateScore({ trip, receivedCents, outstandingCents }: TripBalance, 
   return Number(settlesTrip) * 4 + Number(fitsStage) * 2 + Number(isLinked);
 }
 
-function getTripTimestamp({ trip }: TripBalance): string {
-  return trip.startedAt ?? trip.plannedStartAt ?? trip.updatedAt;
-}
-
 /** The trip whose freight `candidate` pays, so that it is not booked as revenue twice; null for new revenue. */
 export function proposePayment(
   candidate: RevenueCandidate,
@@ -55,7 +52,19 @@ export function proposePayment(
     .sort(
       (a, b) =>
         calculateScore(b, candidate) - calculateScore(a, candidate) ||
-        compareStrings(getTripTimestamp(b), getTripTimestamp(a)),
+        compareStrings(getTripTimestamp(b.trip), getTripTimestamp(a.trip)),
     );
   return bestBalance ? { ...bestBalance, paymentType: candidate.paymentType ?? 'balance' } : null;
+}
+
+/** For a form, which asks before it saves: any part of what the linked trip is owed may be a payment. */
+export function proposePartialPayment(
+  candidate: RevenueCandidate,
+  trips: readonly Trip[],
+  payments: readonly Payment[],
+): PaymentProposal | null {
+  const linkedTrips = trips.filter(({ id }) => id === candidate.tripId);
+  const proposal = proposePayment({ ...candidate, paymentType: 'advance' }, linkedTrips, payments);
+  if (!proposal || (candidate.amountCents ?? 0) > proposal.outstandingCents) return null;
+  return proposal.receivedCents === 0 ? proposal : { ...proposal, paymentType: 'balance' };
 }

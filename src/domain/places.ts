@@ -1,26 +1,34 @@
 import { findNearestCity, formatCityName } from './cities';
-import type { City, Coordinates, Trip } from './records';
+import type { City, Coordinates, Entry, Trip } from './records';
 
 /** A position with the name that a record stores for it, such as "Sorriso, MT". */
-export interface NamedPlace extends Coordinates {
+export interface NamedPosition extends Coordinates {
   name: string;
 }
 
-export function createCityPlace(city: City): NamedPlace {
+export function createCityPosition(city: City): NamedPosition {
   return { name: formatCityName(city), lat: city.lat, lng: city.lng };
 }
 
 /** Named by the nearest city, or by its coordinates when no city is near. */
-export function createPositionPlace(cities: readonly City[], { lat, lng }: Coordinates): NamedPlace {
+export function createNamedPosition(cities: readonly City[], { lat, lng }: Coordinates): NamedPosition {
   const city = findNearestCity(cities, { lat, lng });
   return { name: city ? formatCityName(city) : `${lat.toFixed(3)}, ${lng.toFixed(3)}`, lat, lng };
 }
 
-export function getTripOrigin(trip: Trip): NamedPlace {
+export type EntryLocation = Pick<Entry, 'lat' | 'lng' | 'placeName'>;
+
+/** `placeName` is the nearest city; null abroad, or before the list of cities has been downloaded. */
+export function createEntryLocation(cities: readonly City[], { lat, lng }: Coordinates): EntryLocation {
+  const city = findNearestCity(cities, { lat, lng });
+  return { lat, lng, placeName: city && formatCityName(city) };
+}
+
+export function getTripOrigin(trip: Trip): NamedPosition {
   return { name: trip.originName, lat: trip.originLat, lng: trip.originLng };
 }
 
-export function getTripDestination(trip: Trip): NamedPlace {
+export function getTripDestination(trip: Trip): NamedPosition {
   return { name: trip.destName, lat: trip.destLat, lng: trip.destLng };
 }
 

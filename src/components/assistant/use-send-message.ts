@@ -1,15 +1,14 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import type { MessageContent, MessageLocation } from '@/data/assistant/message-store';
+import type { MessageContent } from '@/data/assistant/message-store';
 import { sendMessage } from '@/data/assistant/send-message';
-import { useSessionController, useUserSession } from '@/data/hooks/use-session';
+import { useUserSession } from '@/data/hooks/use-session';
 import { keepFile } from '@/data/media/media-files';
-import { readSharedPosition } from '@/data/tracking/location-access';
-import { findNearestCity, formatCityName } from '@/domain/cities';
 import { useLanguage } from '@/i18n/use-language';
 import { useServices } from '@/services/services';
 import { describeError } from '../describe-error';
 import { capturePhoto } from '../media/capture-photo';
+import { useLocationReader } from '../places/use-current-location';
 import { showSnackbar } from '../ui/snackbar';
 import type { VoiceNote } from './voice-recorder';
 
@@ -30,14 +29,7 @@ export function useSendMessage(onError: (message: string) => void): MessageSende
   const language = useLanguage();
   const services = useServices();
   const session = useUserSession();
-  const { cityStore } = useSessionController();
-
-  async function readLocation(): Promise<MessageLocation | null> {
-    const position = await readSharedPosition(session, services);
-    if (!position) return null;
-    const city = findNearestCity(cityStore.getState().cities, position);
-    return { lat: position.lat, lng: position.lng, placeName: city && formatCityName(city) };
-  }
+  const readLocation = useLocationReader();
 
   async function sendContent(createContent: () => Promise<MessageContent | null>): Promise<boolean> {
     try {

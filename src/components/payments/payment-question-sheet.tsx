@@ -1,3 +1,4 @@
+import Paperclip from 'lucide-react-native/icons/paperclip';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -5,6 +6,7 @@ import { formatMoney } from '@/domain/money';
 import type { PaymentProposal } from '@/domain/payment-matching';
 import { useLanguage } from '@/i18n/use-language';
 import { RouteTitle } from '../route-title';
+import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { Sheet } from '../ui/sheet';
 import { Text } from '../ui/text';
@@ -12,6 +14,8 @@ import { Text } from '../ui/text';
 interface PaymentQuestionSheetProps {
   /** From `findPaymentProposal`. The sheet is open while it is set. */
   proposal: PaymentProposal | null;
+  /** What becomes of the entry's receipts, which a payment cannot hold. */
+  warning?: string;
   /** Save a `payment` with the proposal's `trip.id` and `paymentType`, in place of the entry. */
   onRecordPayment: (proposal: PaymentProposal) => void;
   onRecordRevenue: () => void;
@@ -22,6 +26,7 @@ interface PaymentQuestionSheetProps {
 /** Asks whether a Freight entry is a payment of a freight that its trip already books. */
 export function PaymentQuestionSheet({
   proposal,
+  warning,
   onRecordPayment,
   onRecordRevenue,
   onClose,
@@ -55,6 +60,7 @@ export function PaymentQuestionSheet({
       <Text tone="muted" className="pb-2">
         {t('payments.question.message')}
       </Text>
+      {warning !== undefined && <Banner icon={Paperclip} tone="warning" message={warning} />}
       <Button label={t('payments.question.asPayment')} onPress={() => submitAnswer(onRecordPayment)} />
       <Button variant="inset" label={t('payments.question.asRevenue')} onPress={() => submitAnswer(onRecordRevenue)} />
     </Sheet>

@@ -1,8 +1,8 @@
 import { createAssistantPhone } from '@test/assistant-phone';
-import { buildDraft } from '@test/record-builders';
+import { buildActiveTrip, buildDraft } from '@test/record-builders';
 import { getMediaStore } from '../media/media-store';
 import { cleanUpMessages, DRAFT_UNDO_DURATION_MS, MAX_MESSAGE_COUNT } from './clean-up-messages';
-import { discardDraft } from './draft-commands';
+import { confirmDraftAsPayment, discardDraft } from './draft-commands';
 import { getMessageStore } from './message-store';
 
 async function discardFirstPhotoDraft(draftCount: number, elapsedMs: number) {
@@ -31,6 +31,18 @@ describe('cleanUpMessages', () => {
 
   it('keeps the file while another draft is open', async () => {
     expect((await discardFirstPhotoDraft(2, 2 * DRAFT_UNDO_DURATION_MS)).files).toHaveLength(1);
+  });
+
+  it('keeps the proof of a payment', async () => {
+    const { phone, sendPhoto, runQueue } = await createAssistantPhone([buildDraft()], { trip: [buildActiveTrip()] });
+    const messageId = await sendPhoto();
+    await runQueue();
+    confirmDraftAsPayment(phone.session, { messageId, draftIndex: 0 }, { tripId: 'trip-1', paymentType: 'advance' });
+
+    await jest.advanceTimersByTimeAsync(2 * DRAFT_UNDO_DURATION_MS);
+    await runQueue();
+
+    expect(getMediaStore(phone.session).files.list()).toHaveLength(1);
   });
 
   it('drops the oldest answered messages, but no open draft or unsent message', async () => {

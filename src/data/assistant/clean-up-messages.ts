@@ -2,6 +2,7 @@ import { releaseFile } from '../media/media-files';
 import { getMediaStore } from '../media/media-store';
 import type { UserSession } from '../session/user-session';
 import { type AssistantMessage, getMessageFileId, getMessageStore, sortMessagesOldestFirst } from './message-store';
+import { listDrafts } from './read-draft';
 
 /** Unsent messages and open drafts are kept beyond this count. */
 export const MAX_MESSAGE_COUNT = 200;
@@ -15,9 +16,10 @@ function isClosed({ clock }: UserSession, { status, drafts }: AssistantMessage):
   return status === 'done' && drafts.every(({ closedAtMs }) => closedAtMs !== null && isUndoExpired(closedAtMs));
 }
 
-/** A photo without drafts can still be entered by hand, and a confirmed voice note stays playable. */
-function needsFile({ content, drafts }: AssistantMessage): boolean {
-  return drafts.length === 0 || (content.source === 'voice' && drafts.some(({ status }) => status === 'confirmed'));
+/** A file without drafts can still be entered by hand. A voice note and a payment's proof have no other copy. */
+function needsFile(session: UserSession, { id, content }: AssistantMessage): boolean {
+  const views = listDrafts(session, id);
+  return views.length === 0 || views.some(({ entry, payment }) => payment ?? (content.source === 'voice' && entry));
 }
 
 function releaseMessageFile(session: UserSession, message: AssistantMessage): void {
@@ -37,6 +39,6 @@ export function cleanUpMessages(session: UserSession): void {
   for (const [index, message] of messages.entries()) {
     if (!isClosed(session, message)) continue;
     if (index < messages.length - MAX_MESSAGE_COUNT) deleteMessage(session, message);
-    else if (!needsFile(message)) releaseMessageFile(session, message);
+    else if (!needsFile(session, message)) releaseMessageFile(session, message);
   }
 }

@@ -5,8 +5,8 @@ import type { UserSession } from '../session/user-session';
 import { waitAtMost } from '../sync/wait-at-most';
 import { type AssistantMessage, createOpenDraft, getMessageFileId, getMessageStore } from './message-store';
 
-/** A position that takes longer is added to the drafts on the phone, by `readDraft`. */
-export const LOCATION_TIMEOUT_MS = 1_000;
+/** Enough for the system's last known position. A new fix takes longer, and is added to the drafts on the phone. */
+export const LOCATION_TIMEOUT_MS = 50;
 /** These pass by themselves, so the message stays queued. Any other error waits for the user. */
 const TRANSIENT_ERROR_CODES: ApiErrorCode[] = ['offline', 'queue_full'];
 

@@ -122,6 +122,15 @@ describe('reopenDraft', () => {
     expect(records.listRecords('attachment')).toMatchObject([{ entryId: record.id, storageKey: 'key-2' }]);
   });
 
+  it('keeps who paid for the next Confirm', async () => {
+    const { session, key } = await receivePhotoDrafts();
+    confirmDraft(session, key, { paidByDriverId: 'driver-2' });
+
+    reopenDraft(session, key);
+
+    expect(confirmDraft(session, key).record.paidByDriverId).toBe('driver-2');
+  });
+
   it('restores a discarded draft', async () => {
     const { session, key } = await receivePhotoDrafts();
     discardDraft(session, key);

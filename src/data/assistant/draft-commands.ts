@@ -1,3 +1,4 @@
+import { findOnlyTruckId } from '@/domain/only-truck';
 import type { Payment } from '@/domain/records';
 import { CommandError } from '../commands/command-error';
 import { deleteRecord } from '../commands/delete-record';
@@ -22,12 +23,6 @@ function requireDraft(session: UserSession, key: DraftKey): DraftView {
 function requireAmountCents(amountCents: number | null): number {
   if (amountCents === null) throw new Error('amountCents must be set before a draft is confirmed, received null');
   return amountCents;
-}
-
-/** So that fuel without a trip still counts in the truck's km per litre. */
-function findOnlyTruckId({ records }: UserSession): string | null {
-  const [truck, ...otherTrucks] = records.listRecords('truck').filter(({ archived }) => !archived);
-  return truck && otherTrucks.length === 0 ? truck.id : null;
 }
 
 function storeDraft(session: UserSession, { messageId, draftIndex }: DraftKey, draft: MessageDraft): void {
@@ -72,11 +67,13 @@ export function confirmDraft(
 ): SaveResult<'entry'> {
   const { draft, recordId, source, receipt } = requireDraft(session, key);
   const { kind, categoryId, occurredAt, placeName, lat, lng, tripId, note, receiptKey = null } = draft;
-  const { liters, odometerKm = null, fullTank = false } = draft;
+  const { liters, odometerKm = null, fullTank = false, paidByDriverId = null } = draft;
+  const truckId = draft.truckId ?? findOnlyTruckId(session.records.listRecords('truck'));
   const isFuel = (edits.categoryId ?? categoryId) === 'fuel';
   const fields = {
     ...{ kind, categoryId, occurredAt, placeName, lat, lng, tripId, note, receiptKey },
-    ...(isFuel && { liters, odometerKm, fullTank, truckId: tripId === null ? findOnlyTruckId(session) : null }),
+    ...(isFuel && { liters, odometerKm, fullTank, truckId: tripId === null ? truckId : null }),
+    ...(kind === 'expense' && { paidByDriverId }),
     ...edits,
     amountCents: requireAmountCents(edits.amountCents ?? draft.amountCents),
   };
@@ -98,6 +95,8 @@ export function confirmDraftAsPayment(
   const { occurredAt: paidAt, note, receiptKey = null } = draft;
   const amountCents = requireAmountCents(edits.amountCents ?? draft.amountCents);
   const { record } = saveRecord(session, 'payment', { paidAt, note, receiptKey, ...edits, amountCents, id: recordId });
-  closeDraft(session, key, { ...draft, amountCents }, 'confirmed');
+  const { tripId: paymentTripId, paymentType } = record;
+  const savedFields = { amountCents, occurredAt: record.paidAt, note: record.note, paymentTripId, paymentType };
+  closeDraft(session, key, { ...draft, ...savedFields }, 'confirmed');
   return { record, undo: () => reopenDraft(session, key) };
 }

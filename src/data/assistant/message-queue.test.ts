@@ -5,6 +5,7 @@ import { FUEL_INPUT, TEST_TIME } from '@test/signed-in-phone';
 import { ApiError } from '@/api/api-error';
 import { saveRecord, updateRecord } from '../commands/save-record';
 import { LOCATION_TIMEOUT_MS } from './deliver-message';
+import { confirmDraft } from './draft-commands';
 import { MESSAGE_RETRY_INTERVAL_MS } from './message-queue';
 import { countRemainingMessages } from './message-quota';
 import { readDraft } from './read-draft';
@@ -12,6 +13,7 @@ import { retryMessage } from './send-message';
 
 const ROUTE = 'POST /assistant/messages';
 const RIO_VERDE = { lat: -17.79, lng: -50.92, placeName: 'Rio Verde, GO' };
+const readSlowLocation = () => new Promise<typeof RIO_VERDE>((resolve) => setTimeout(resolve, 3_000, RIO_VERDE));
 const createPendingPromise = () => new Promise<never>(() => {});
 
 afterEach(() => jest.useRealTimers());
@@ -68,8 +70,7 @@ describe('message queue', () => {
 
   it('sends without a slow position, and adds it to the draft when it arrives', async () => {
     const { phone, sendText, runQueue, messageRequests } = await createAssistantPhone();
-    const readLocation = () => new Promise<typeof RIO_VERDE>((resolve) => setTimeout(resolve, 3_000, RIO_VERDE));
-    const messageId = sendText({ readLocation });
+    const messageId = sendText({ readLocation: readSlowLocation });
     await runQueue();
 
     await jest.advanceTimersByTimeAsync(LOCATION_TIMEOUT_MS);
@@ -77,6 +78,18 @@ describe('message queue', () => {
     await jest.advanceTimersByTimeAsync(3_000);
 
     expect(readDraft(phone.session, { messageId, draftIndex: 0 })?.draft).toMatchObject(RIO_VERDE);
+  });
+
+  it('adds a slow position to an entry that was confirmed before it arrived', async () => {
+    const { phone, sendText, runQueue } = await createAssistantPhone();
+    const messageId = sendText({ readLocation: readSlowLocation });
+    await runQueue();
+    await jest.advanceTimersByTimeAsync(LOCATION_TIMEOUT_MS);
+    confirmDraft(phone.session, { messageId, draftIndex: 0 });
+
+    await jest.advanceTimersByTimeAsync(3_000);
+
+    expect(phone.session.records.listEntries()).toMatchObject([RIO_VERDE]);
   });
 
   it('keeps a message queued when the connection drops', async () => {

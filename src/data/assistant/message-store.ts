@@ -1,5 +1,6 @@
 import type { ApiErrorCode } from '@/api/api-error';
-import type { Draft, Language } from '@/domain/records';
+import type { EntryLocation } from '@/domain/places';
+import type { Draft, Entry, Language } from '@/domain/records';
 import type { UserSession } from '../session/user-session';
 import { StoredCollection } from '../storage/stored-collection';
 
@@ -10,9 +11,8 @@ export type MessageContent =
   | { source: 'pdf'; fileId: string; fileName: string }
   | { source: 'voice'; fileId: string; durationMs: number; levels: number[] };
 
-export type MessageLocation = Pick<Draft, 'lat' | 'lng' | 'placeName'>;
-
-export interface MessageDraft extends Draft {
+/** `truckId` and `paidByDriverId` come from the entry form, and are kept for a Confirm that follows an Undo. */
+export interface MessageDraft extends Draft, Partial<Pick<Entry, 'truckId' | 'paidByDriverId'>> {
   status: 'open' | 'confirmed' | 'discarded';
   /** When it was confirmed or discarded, by the phone's clock. */
   closedAtMs: number | null;
@@ -30,7 +30,7 @@ export interface AssistantMessage {
   content: MessageContent;
   language: Language;
   sentAt: string;
-  location: MessageLocation | null;
+  location: EntryLocation | null;
   status: 'queued' | 'processing' | 'done' | 'failed';
   /** Why it failed, or why it is queued again. */
   errorCode: ApiErrorCode | null;

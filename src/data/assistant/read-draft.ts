@@ -78,3 +78,9 @@ export function readDraft(session: UserSession, { messageId, draftIndex }: Draft
     receipt: getReceipt(message),
   };
 }
+
+/** Without the blank draft of a message that has none. */
+export function listDrafts(session: UserSession, messageId: string): DraftView[] {
+  const drafts = getMessageStore(session).get(messageId)?.drafts ?? [];
+  return drafts.flatMap((_, draftIndex) => readDraft(session, { messageId, draftIndex }) ?? []);
+}

@@ -1,4 +1,6 @@
+import type { EntryLocation } from '@/domain/places';
 import type { Language } from '@/domain/records';
+import { fillEntryLocation } from '../commands/fill-entry-location';
 import { getMediaStore } from '../media/media-store';
 import type { UserSession } from '../session/user-session';
 import { StorageWriteError } from '../storage/user-stores';
@@ -8,14 +10,14 @@ import {
   getMessageFileId,
   getMessageStore,
   type MessageContent,
-  type MessageLocation,
   sortMessagesOldestFirst,
 } from './message-store';
+import { listDrafts } from './read-draft';
 
 interface SendOptions {
   language: Language;
   /** Starts now and never rejects. The message is stored without waiting for it. */
-  readLocation(): Promise<MessageLocation | null>;
+  readLocation(): Promise<EntryLocation | null>;
 }
 
 /** Offline, the sync that follows the reconnection starts the delivery. */
@@ -25,7 +27,9 @@ function requestDelivery(session: UserSession): void {
 
 async function storeLocation(session: UserSession, messageId: string, options: SendOptions): Promise<void> {
   try {
-    getMessageStore(session).update(messageId, { location: await options.readLocation() });
+    const location = await options.readLocation();
+    getMessageStore(session).update(messageId, { location });
+    for (const { recordId } of listDrafts(session, messageId)) fillEntryLocation(session, recordId, location);
   } catch (error) {
     if (!(error instanceof StorageWriteError)) throw error;
   } finally {

@@ -1,4 +1,9 @@
-import { type PaymentProposal, proposePayment, type RevenueCandidate } from '@/domain/payment-matching';
+import {
+  type PaymentProposal,
+  proposePartialPayment,
+  proposePayment,
+  type RevenueCandidate,
+} from '@/domain/payment-matching';
 import { calculateTripBalance } from '@/domain/payments';
 import type { RecordStore } from '../records/record-store';
 import type { UserSession } from '../session/user-session';
@@ -34,5 +39,7 @@ export function markTripPaid(session: UserSession, tripId: string): { undo(): vo
 
 /** The trip whose freight `candidate` appears to pay; null when it is new revenue or an expense. */
 export function findPaymentProposal({ records }: UserSession, candidate: RevenueCandidate): PaymentProposal | null {
-  return proposePayment(candidate, records.listRecords('trip'), records.listRecords('payment'));
+  const trips = records.listRecords('trip');
+  const payments = records.listRecords('payment');
+  return proposePayment(candidate, trips, payments) ?? proposePartialPayment(candidate, trips, payments);
 }

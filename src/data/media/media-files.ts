@@ -52,12 +52,14 @@ export async function copyFile(session: UserSession, temporaryFile: TemporaryFil
 
 /** As `copyFile`, and deletes the original, which would outlive the account in the system's cache directory. */
 export async function keepFile(session: UserSession, temporaryFile: TemporaryFile): Promise<string> {
-  const fileId = await copyFile(session, temporaryFile);
-  await discardOriginal(session, temporaryFile);
-  return fileId;
+  try {
+    return await copyFile(session, temporaryFile);
+  } finally {
+    await discardOriginal(session, temporaryFile);
+  }
 }
 
-/** Never rejects: the copy is safe, and the system clears its cache directory eventually. */
+/** Never rejects: the system clears its cache directory eventually. */
 export function discardOriginal({ fileStorage }: UserSession, temporaryFile: TemporaryFile): Promise<void> {
   return fileStorage.deleteTemporaryFile(temporaryFile).catch(() => undefined);
 }

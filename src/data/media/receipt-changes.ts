@@ -1,6 +1,6 @@
 import type { TemporaryFile } from '@/services/file-storage';
 import type { UserSession } from '../session/user-session';
-import { copyFile, discardOriginal, releaseFile } from './media-files';
+import { copyFile, releaseFile } from './media-files';
 import { attachFile, removeReceipt } from './receipts';
 
 /** What a form did to an entry's receipts. */
@@ -14,7 +14,7 @@ interface Undoable {
 }
 
 /**
- * Stores the added files, then calls `saveEntry` and changes the receipts, so that a full disk fails before anything is
+ * Copies the added files, then calls `saveEntry` and changes the receipts, so that a full disk fails before anything is
  * saved. One Undo reverts all of it.
  */
 export async function saveWithReceipts(
@@ -29,8 +29,6 @@ export async function saveWithReceipts(
     const save = saveEntry();
     const removals = removedIds.map((receiptId) => removeReceipt(session, receiptId));
     const addedIds = fileIds.map((fileId) => attachFile(session, entryId, fileId));
-    // Only now: after a failure the form still holds the originals, for the next Save.
-    for (const file of addedFiles) void discardOriginal(session, file);
     return {
       undo() {
         for (const receiptId of addedIds) removeReceipt(session, receiptId);

@@ -1,7 +1,9 @@
 import { createErrorResponse } from '@test/fake-api';
-import { PAID_ACCOUNT } from '@test/render-app';
-import { advanceTime, pressButton, renderAssistant, typeAndSend } from '@test/render-assistant';
-import { act, screen } from 'expo-router/testing-library';
+import { buildActiveTrip } from '@test/record-builders';
+import { PAID_ACCOUNT, renderApp } from '@test/render-app';
+import { createAssistantHandlers, layOutChat, renderAssistant, typeAndSend } from '@test/render-assistant';
+import { flushUpdates, pressControl, typeText } from '@test/user-actions';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 const ROUTE = 'POST /assistant/messages';
 
@@ -9,10 +11,43 @@ describe('Assistant', () => {
   it('puts a tapped example in the composer without sending it', async () => {
     const { api } = await renderAssistant();
 
-    await pressButton('Abasteci 620 reais, 100 litros');
+    await pressControl('Abasteci 620 reais, 100 litros');
 
     expect(screen.getByLabelText('Mensagem')).toHaveDisplayValue('Abasteci 620 reais, 100 litros');
     expect(api.requests).not.toContain(ROUTE);
+  });
+
+  it('sends one message on a double tap', async () => {
+    const { api } = await renderAssistant();
+    await typeText('Mensagem', 'abasteci 620 reais');
+    const sendButton = screen.getByRole('button', { name: 'Enviar' });
+
+    fireEvent.press(sendButton);
+    fireEvent.press(sendButton);
+    await flushUpdates();
+
+    expect(api.requests.filter((route) => route === ROUTE)).toHaveLength(1);
+  });
+
+  it('shows the draft of a typed message without waiting for a position', async () => {
+    const { services } = await renderAssistant();
+    jest.mocked(services.location.getCurrentPosition).mockReturnValue(new Promise(() => {}));
+
+    await typeAndSend();
+
+    expect(screen.getByRole('button', { name: 'Confirmar' })).toBeOnTheScreen();
+  });
+
+  it('saves a photographed receipt in three touches from Home', async () => {
+    const records = { trip: [buildActiveTrip()] };
+    const { getSession } = await renderApp('/', { handlers: createAssistantHandlers(), records });
+
+    await pressControl('Fotografar recibo');
+    await pressControl('Tirar foto');
+    await layOutChat();
+    await pressControl('Confirmar');
+
+    expect(getSession().records.listEntries()).toContainEqual(expect.objectContaining({ source: 'photo' }));
   });
 
   it('answers a message that is no entry with an example', async () => {
@@ -30,7 +65,7 @@ describe('Assistant', () => {
     expect(screen.getByText('Será processado quando houver sinal')).toBeOnTheScreen();
 
     act(() => device.setOnline(true));
-    await advanceTime();
+    await flushUpdates();
 
     expect(screen.getByRole('button', { name: 'Confirmar' })).toBeOnTheScreen();
   });
@@ -42,7 +77,7 @@ describe('Assistant', () => {
     await typeAndSend();
     api.handlers[ROUTE] = answerMessage;
 
-    await pressButton('Tentar de novo');
+    await pressControl('Tentar de novo');
 
     expect(screen.getByRole('button', { name: 'Confirmar' })).toBeOnTheScreen();
   });
@@ -50,7 +85,7 @@ describe('Assistant', () => {
   it('says why a PDF is unreadable, and offers no Retry', async () => {
     await renderAssistant({ handlers: { [ROUTE]: () => createErrorResponse(422, 'password_protected_pdf') } });
 
-    await pressButton('Enviar PDF');
+    await pressControl('Enviar PDF');
 
     expect(screen.getByText(/O PDF tem senha/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Tentar de novo' })).toBeNull();
@@ -61,7 +96,7 @@ describe('Assistant', () => {
     const pdf = { uri: 'file:///big.pdf', mime: 'application/pdf', sizeBytes: 11_000_000, name: 'big.pdf' } as const;
     jest.mocked(services.mediaPicker.pickPdf).mockResolvedValue(pdf);
 
-    await pressButton('Enviar PDF');
+    await pressControl('Enviar PDF');
 
     expect(screen.getByText('O arquivo passa de 10 MB.')).toBeOnTheScreen();
     expect(screen.queryByText('big.pdf')).toBeNull();

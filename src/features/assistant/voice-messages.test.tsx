@@ -1,20 +1,14 @@
 import { buildActiveTrip } from '@test/record-builders';
 import { renderApp } from '@test/render-app';
-import {
-  advanceTime,
-  createAssistantHandlers,
-  layOutChat,
-  pressButton,
-  renderAssistant,
-  typeAndSend,
-} from '@test/render-assistant';
+import { createAssistantHandlers, layOutChat, renderAssistant, typeAndSend } from '@test/render-assistant';
+import { flushUpdates, pressControl } from '@test/user-actions';
 import { act, screen } from 'expo-router/testing-library';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 async function recordByTaps() {
-  await pressButton('Gravar áudio');
-  await pressButton('Enviar áudio');
+  await pressControl('Gravar áudio');
+  await pressControl('Enviar áudio');
 }
 
 describe('voice messages', () => {
@@ -22,7 +16,7 @@ describe('voice messages', () => {
     await renderApp('/', { handlers: createAssistantHandlers(), records: { trip: [buildActiveTrip()] } });
 
     act(() => fireGestureHandler(getByGestureTestId('speak-expense'), [{ state: State.ACTIVE }, { state: State.END }]));
-    await advanceTime();
+    await flushUpdates();
     await layOutChat();
 
     expect(screen.getByRole('button', { name: 'Confirmar' })).toBeOnTheScreen();
@@ -41,7 +35,7 @@ describe('voice messages', () => {
     const { services } = await renderAssistant();
     await typeAndSend();
 
-    await pressButton('Gravar áudio');
+    await pressControl('Gravar áudio');
 
     expect(services.audio.startRecording).not.toHaveBeenCalled();
   });
@@ -50,7 +44,7 @@ describe('voice messages', () => {
     const { services } = await renderAssistant();
     await recordByTaps();
 
-    await pressButton('Ouvir áudio de 0:04');
+    await pressControl('Ouvir áudio de 0:04');
 
     expect(services.audio.startPlayback).toHaveBeenCalledWith(expect.stringMatching(/\.m4a$/), expect.anything());
   });
@@ -59,8 +53,8 @@ describe('voice messages', () => {
     const { device, services } = await renderAssistant();
     device.setPermission('microphone', 'blocked');
 
-    await pressButton('Gravar áudio');
-    await pressButton('Abrir ajustes do celular');
+    await pressControl('Gravar áudio');
+    await pressControl('Abrir ajustes do celular');
 
     expect(services.permissions.openSettings).toHaveBeenCalled();
   });

@@ -1,13 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsFirstLoad } from '@/components/first-load';
 import { MissingRecordScreen } from '@/components/missing-record-screen';
 import { useCommand } from '@/components/use-command';
 import { canEditEntry } from '@/data/commands/record-access';
 import { updateRecord } from '@/data/commands/save-record';
 import { useRecord } from '@/data/hooks/use-records';
 import { useAccount, useUserSession } from '@/data/hooks/use-session';
-import { useSyncStatus } from '@/data/hooks/use-sync';
 import { deleteEntry } from '@/data/media/receipts';
 import { isFreightEntryId } from '@/domain/projected-entries';
 import type { Entry } from '@/domain/records';
@@ -57,7 +57,7 @@ export function EditEntryScreen(): ReactElement {
   const { t } = useTranslation();
   const account = useAccount();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const isFirstLoad = useSyncStatus(({ lastSyncedAt }) => lastSyncedAt === null);
+  const isFirstLoad = useIsFirstLoad();
   // Keeps the form on screen while it slides away after Delete.
   const [deletedEntry, setDeletedEntry] = useState<Entry>();
   const entry = useRecord('entry', id) ?? deletedEntry;

@@ -1,13 +1,13 @@
 import type { UserSession } from '@/data/session/user-session';
 import { listSelectableCategories } from '@/domain/categories';
+import { findOnlyTruckId } from '@/domain/only-truck';
 import type { Language } from '@/domain/records';
 import { createEntryValues, DEFAULT_CATEGORY_IDS, type EntryValues, type InitialFields } from './entry-values';
 
 /** With one truck the form does not ask which was refuelled. */
 export function createInitialValues({ records }: UserSession, fields: InitialFields, language: Language): EntryValues {
-  const trucks = records.listRecords('truck').filter(({ archived }) => !archived);
-  const onlyTruckId = trucks.length === 1 ? trucks[0]?.id : null;
-  return createEntryValues({ ...fields, truckId: fields.truckId ?? onlyTruckId }, language);
+  const truckId = fields.truckId ?? findOnlyTruckId(records.listRecords('truck'));
+  return createEntryValues({ ...fields, truckId }, language);
 }
 
 /** The last expense category, now, `tripId` or else the user's active trip, and the current position. */
@@ -32,5 +32,5 @@ export function createNewEntryValues(
     occurredAt: clock.getTimestamp(),
     tripId: trip?.id ?? null,
   };
-  return { ...createInitialValues(session, fields, language), place: 'current' };
+  return { ...createInitialValues(session, fields, language), location: 'current' };
 }

@@ -8,15 +8,15 @@ import {
   type SchemaContext,
 } from '@/components/form/field-schemas';
 import type { ReceiptChanges } from '@/data/media/receipt-changes';
+import { exceedsFutureLimit } from '@/domain/future-limit';
 import { parseAmountCents } from '@/domain/money';
 import { formatDecimalInput, parseDecimal } from '@/domain/numbers';
+import type { EntryLocation } from '@/domain/places';
 import type { Entry, EntryKind, Language } from '@/domain/records';
 import { formatAmountText } from './amount-text';
 
-export type EntryPlace = Pick<Entry, 'lat' | 'lng' | 'placeName'>;
-
 /** The fields of an entry that the form edits. */
-export type EntryFields = EntryPlace &
+export type EntryFields = EntryLocation &
   Pick<Entry, 'kind' | 'categoryId' | 'amountCents' | 'occurredAt' | 'tripId' | 'note' | 'paidByDriverId'> &
   Pick<Entry, 'liters' | 'odometerKm' | 'fullTank' | 'truckId'>;
 
@@ -30,12 +30,12 @@ export interface EntryValues extends Pick<
   amount: string;
   liters: string;
   odometer: string;
-  /** `current` is resolved at Save, to the position known by then. */
-  place: EntryPlace | 'current';
+  /** `current` is resolved at Save, or when the position arrives after it. */
+  location: EntryLocation | 'current';
   receipts: ReceiptChanges;
 }
 
-export const NO_PLACE: EntryPlace = { lat: null, lng: null, placeName: null };
+export const NO_LOCATION: EntryLocation = { lat: null, lng: null, placeName: null };
 export const DEFAULT_CATEGORY_IDS: Record<EntryKind, string> = { expense: 'fuel', revenue: 'freight' };
 
 export function createEntryValues(fields: InitialFields, language: Language): EntryValues {
@@ -50,7 +50,7 @@ export function createEntryValues(fields: InitialFields, language: Language): En
     truckId: fields.truckId ?? null,
     occurredAt: fields.occurredAt,
     tripId: fields.tripId,
-    place: { lat, lng, placeName },
+    location: { lat, lng, placeName },
     note: fields.note ?? '',
     paidByDriverId: fields.paidByDriverId ?? null,
     receipts: { addedFiles: [], removedIds: [] },
@@ -71,9 +71,7 @@ export function createEntrySchema(
     amount: createAmountSchema(context),
     note: createTextSchema(context, { maxLength: LIMITS.maxNoteLength }),
     occurredAt: createCheckedTextSchema((occurredAt) =>
-      Date.parse(occurredAt) - Date.parse(getTimestamp()) > LIMITS.maxFutureOffsetMs
-        ? context.t('entries.dateTooLate')
-        : undefined,
+      exceedsFutureLimit(occurredAt, getTimestamp()) ? context.t('entries.dateTooLate') : undefined,
     ),
   });
   const fuelSchema = z.extend(commonSchema, {
@@ -93,7 +91,7 @@ export function parseLiters(text: string): number | null {
 }
 
 /** `values` must be valid. What the form hides for this category, kind or trip is cleared. */
-export function readEntryFields(values: EntryValues, currentPlace: EntryPlace | null): EntryFields {
+export function readEntryFields(values: EntryValues, currentLocation: EntryLocation | null): EntryFields {
   const { kind, categoryId, occurredAt, tripId } = values;
   const isFuel = categoryId === 'fuel';
   const odometerKm = isFuel ? parseDecimal(values.odometer, LIMITS.maxOdometerKm) : null;
@@ -103,7 +101,7 @@ export function readEntryFields(values: EntryValues, currentPlace: EntryPlace | 
     occurredAt,
     tripId,
     amountCents: parseAmountCents(values.amount) ?? 0,
-    ...(values.place === 'current' ? (currentPlace ?? NO_PLACE) : values.place),
+    ...(values.location === 'current' ? (currentLocation ?? NO_LOCATION) : values.location),
     note: values.note.trim(),
     paidByDriverId: kind === 'expense' ? values.paidByDriverId : null,
     liters: isFuel ? parseLiters(values.liters) : null,

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { flushUpdates, openRoute, pressControl, typeText } from '@test/user-actions';
 import { createFakeServices, FAKE_PHOTO } from '@test/fake-services';
 import { buildActiveTrip, buildDriver, buildTruck } from '@test/record-builders';
@@ -44,6 +44,18 @@ it('saves without waiting for a position', async () => {
   await saveAmount('87,30');
 
   expect(listEntries()).toMatchObject([{ amountCents: 8_730, lat: null }]);
+});
+
+it('adds a position that arrives after Save', async () => {
+  const location = createLocation(
+    () => new Promise((resolve) => setTimeout(resolve, 3_000, { lat: -17.8, lng: -50.9 })),
+  );
+  const { listEntries } = await openForm({ services: { location } });
+  await saveAmount('620');
+
+  await act(() => jest.advanceTimersByTimeAsync(3_000));
+
+  expect(listEntries()).toMatchObject([{ placeName: 'Rio Verde, GO', lat: -17.8 }]);
 });
 
 it('asks for the location permission only after a tap', async () => {
@@ -180,6 +192,39 @@ describe("a Freight entry that repeats the trip's freight", () => {
 
     expect(listEntries()).toMatchObject([{ kind: 'revenue', amountCents: 500_000 }]);
   });
+});
+
+it('asks whether a part of the freight is a payment', async () => {
+  const { getSession } = await openForm({ records: { trip: [buildActiveTrip()] } });
+  await pressControl('Receita', 'tab');
+  await saveAmount('3500');
+
+  await pressControl('Sim, é pagamento');
+
+  expect(getSession().records.listTripPayments('trip-1')).toMatchObject([
+    { amountCents: 350_000, paymentType: 'advance' },
+  ]);
+});
+
+it('warns that a payment keeps no receipt before the user answers', async () => {
+  await openForm({ records: { trip: [buildActiveTrip()] } });
+  await pressControl('Receita', 'tab');
+  await pressControl('Galeria');
+
+  await saveAmount('5000');
+
+  expect(screen.getByText(/Pagamento não guarda recibo/)).toBeOnTheScreen();
+});
+
+it('deletes a picked file when the form is abandoned', async () => {
+  const { services } = await openForm();
+  const deleteTemporaryFile = jest.spyOn(services.fileStorage, 'deleteTemporaryFile');
+  await pressControl('Galeria');
+
+  await pressControl('Fechar');
+  await pressControl('Sair sem salvar');
+
+  expect(deleteTemporaryFile).toHaveBeenCalledWith(FAKE_PHOTO);
 });
 
 it('refuses a file over 10 MB', async () => {

@@ -11,6 +11,7 @@ import { HOLD_BUTTON_PROPS, HoldToRecord } from '@/components/assistant/hold-to-
 import { RecordingMeter } from '@/components/assistant/recording-meter';
 import { useSendMessage } from '@/components/assistant/use-send-message';
 import { useVoiceRecorder } from '@/components/assistant/use-voice-recorder';
+import { useLocationReader } from '@/components/places/use-current-location';
 import { Banner } from '@/components/ui/banner';
 import { IconButton } from '@/components/ui/icon-button';
 import { MessageField } from './message-field';
@@ -28,10 +29,12 @@ export function Composer({ ref }: { ref: Ref<ComposerHandle> }): ReactElement {
   const { t } = useTranslation();
   const inputRef = useRef<TextInput>(null);
   const sentAtMsRef = useRef(0);
+  const isSendingRef = useRef(false);
   const [text, setText] = useState('');
   const { notice, showNotice } = useNotice();
   const { sendText, sendPhoto, sendPdf, sendVoice } = useSendMessage(showNotice);
   const { recorder, mode, permissionSheet } = useVoiceRecorder({ onRecorded: sendVoice, onNotice: showNotice });
+  const readLocation = useLocationReader();
   const trimmedText = text.trim();
 
   useImperativeHandle(ref, () => ({
@@ -45,6 +48,11 @@ export function Composer({ ref }: { ref: Ref<ComposerHandle> }): ReactElement {
     if (mode) stopPlayback();
   }, [mode]);
 
+  // A second tap can come before the field is drawn empty.
+  useEffect(() => {
+    isSendingRef.current = false;
+  }, [text]);
+
   useFocusEffect(
     useCallback(
       () => () => {
@@ -56,10 +64,14 @@ export function Composer({ ref }: { ref: Ref<ComposerHandle> }): ReactElement {
   );
 
   async function submitText(): Promise<void> {
-    if (trimmedText === '') return;
+    if (trimmedText === '' || isSendingRef.current) return;
     const max = LIMITS.maxMessageLength;
     if (trimmedText.length > max) return showNotice(t('assistant.composer.tooLong', { max }));
-    if (!(await sendText(trimmedText))) return;
+    isSendingRef.current = true;
+    if (!(await sendText(trimmedText))) {
+      isSendingRef.current = false;
+      return;
+    }
     sentAtMsRef.current = Date.now();
     setText('');
     // The draft card needs the keyboard's room.
@@ -99,6 +111,8 @@ export function Composer({ ref }: { ref: Ref<ComposerHandle> }): ReactElement {
             inputRef={inputRef}
             text={text}
             onChangeText={setText}
+            // Gets a fix while the user types, so that Send finds a recent position.
+            onFocus={() => void readLocation()}
             onSubmit={() => void submitText()}
             onPickPdf={() => void sendPdf()}
             onTakePhoto={() => void sendPhoto()}

@@ -13,6 +13,7 @@ interface MessageFieldProps {
   inputRef: Ref<TextInput>;
   text: string;
   onChangeText: (text: string) => void;
+  onFocus: () => void;
   onSubmit: () => void;
   onPickPdf: () => void;
   onTakePhoto: () => void;
@@ -33,6 +34,7 @@ export function MessageField({ inputRef, text, onChangeText, ...actions }: Messa
         returnKeyType="send"
         className={text === '' ? 'min-h-14 flex-1 pl-5' : 'min-h-14 flex-1 pr-4 pl-5'}
         onChangeText={onChangeText}
+        onFocus={actions.onFocus}
         onSubmitEditing={actions.onSubmit}
       />
       {text === '' && (

@@ -2,22 +2,17 @@ import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { usePdfViewer } from '@/components/media/use-pdf-viewer';
 import { Icon } from '@/components/ui/icon';
 import { PressableScale } from '@/components/ui/pressable-scale';
-import { showSnackbar } from '@/components/ui/snackbar';
 import { Text } from '@/components/ui/text';
-import { useServices } from '@/services/services';
 import { UserBubble } from './bubble-frames';
 import { useMessageFile } from './use-message-file';
 
 export function PdfBubble({ fileId, fileName }: { fileId: string; fileName: string }): ReactElement {
   const { t } = useTranslation();
-  const { sharing } = useServices();
+  const viewPdf = usePdfViewer();
   const { uri, isRemoved } = useMessageFile(fileId);
-
-  function openPdf(): void {
-    if (uri) sharing.openPdf(uri).catch(() => showSnackbar({ message: t('assistant.message.openFailed') }));
-  }
 
   return (
     <UserBubble>
@@ -25,7 +20,7 @@ export function PdfBubble({ fileId, fileName }: { fileId: string; fileName: stri
         aria-label={t('assistant.message.openPdf', { name: fileName })}
         disabled={isRemoved}
         className="flex-row items-center gap-3 py-3 pr-5 pl-4"
-        onPress={openPdf}
+        onPress={() => uri && viewPdf(uri)}
       >
         <Icon icon={FileText} color="onAccent" size={28} />
         <View className="shrink">

@@ -25,7 +25,9 @@ export function PhotoBubble({ fileId }: { fileId: string }): ReactElement {
     <UserBubble className="p-1">
       <PressableScale aria-label={t('assistant.message.photo')} onPress={() => uri && viewPhoto(uri)}>
         <View className="h-44 w-40 overflow-hidden rounded-[18px] rounded-br-xs bg-inset">
-          {uri && <Image source={{ uri }} contentFit="cover" contentPosition="top" style={{ flex: 1 }} />}
+          {uri && (
+            <Image source={uri} cachePolicy="none" contentFit="cover" contentPosition="top" style={{ flex: 1 }} />
+          )}
         </View>
       </PressableScale>
     </UserBubble>

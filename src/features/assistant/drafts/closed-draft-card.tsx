@@ -2,11 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getCategoryAppearance } from '@/components/category-appearance';
+import { useIsFirstLoad } from '@/components/first-load';
 import { Card } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
 import { useCategoryName } from '@/components/use-category-name';
-import { useSyncStatus } from '@/data/hooks/use-sync';
 import { formatMoney } from '@/domain/money';
 import type { Draft } from '@/domain/records';
 import { useLanguage } from '@/i18n/use-language';
@@ -23,9 +23,9 @@ export function ClosedDraftCard({ draft, isDeleted, undoButton }: ClosedDraftCar
   const language = useLanguage();
   const getCategoryName = useCategoryName();
   // Before the first pull ends, a missing record may only not have arrived.
-  const hasPulled = useSyncStatus(({ lastSyncedAt }) => lastSyncedAt !== null);
+  const isFirstLoad = useIsFirstLoad();
   const amount = draft.amountCents === null ? null : formatMoney(draft.amountCents, language);
-  const missingStatus = hasPulled ? t('assistant.saved.deleted') : t('common.loading');
+  const missingStatus = t(isFirstLoad ? 'common.loading' : 'assistant.saved.deleted');
   return (
     <Card className="gap-2 p-3.5">
       <View accessible className="flex-row items-center gap-3">

@@ -34,7 +34,7 @@ function AmountForm({ amountCents, onSubmit }: AmountFormProps): ReactElement {
       <form.AppField name="amount">
         {(field) => (
           <field.AmountField
-            label={t('assistant.draft.amount')}
+            label={t('entries.amount')}
             autoFocus
             selectTextOnFocus
             returnKeyType="done"
@@ -61,11 +61,17 @@ export function DraftAmount({ draft: { amountCents }, onEdit }: DraftFieldProps)
   return (
     <>
       {amountCents === null ? (
-        <View className="gap-2 py-2">
+        <View className="gap-1">
           <Text variant="secondary" tone="warning" className="font-medium">
             {t('assistant.draft.amountMissing')}
           </Text>
-          <Button variant="tinted" icon={Pencil} label={t('assistant.draft.enterAmount')} onPress={openSheet} />
+          <Button
+            variant="tinted"
+            size="medium"
+            icon={Pencil}
+            label={t('assistant.draft.enterAmount')}
+            onPress={openSheet}
+          />
         </View>
       ) : (
         <PressableScale

@@ -1,6 +1,8 @@
 import { buildActiveTrip, buildDraft, buildEntry, buildFinishedTrip } from '@test/record-builders';
-import { advanceTime, pressButton, renderAssistant, typeAndSend } from '@test/render-assistant';
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { DRIVER_ACCOUNT } from '@test/render-app';
+import { renderAssistant, typeAndSend } from '@test/render-assistant';
+import { pressControl, typeText } from '@test/user-actions';
+import { act, screen } from 'expo-router/testing-library';
 import { DRAFT_UNDO_DURATION_MS } from '@/data/assistant/clean-up-messages';
 
 const ADVANCE = buildDraft({
@@ -28,10 +30,10 @@ describe('draft card', () => {
     const records = await renderDraft({ drafts: [buildDraft({ amountCents: null })] });
     expect(screen.getByRole('button', { name: 'Confirmar' })).toBeDisabled();
 
-    await pressButton('Informar o valor');
-    fireEvent.changeText(screen.getByLabelText('Valor'), '87,30');
-    await pressButton('Usar este valor');
-    await pressButton('Confirmar');
+    await pressControl('Informar o valor');
+    await typeText('Valor', '87,30');
+    await pressControl('Usar este valor');
+    await pressControl('Confirmar');
 
     expect(records.listEntries()).toMatchObject([{ amountCents: 8_730 }]);
   });
@@ -39,9 +41,9 @@ describe('draft card', () => {
   it('takes the kind of the category that the user picks', async () => {
     const records = await renderDraft();
 
-    await pressButton(/^Categoria: Combustível/);
-    await pressButton(/^Frete/);
-    await pressButton('Confirmar');
+    await pressControl(/^Categoria: Combustível/);
+    await pressControl(/^Frete/);
+    await pressControl('Confirmar');
 
     expect(records.listEntries()).toMatchObject([{ categoryId: 'freight', kind: 'revenue' }]);
   });
@@ -50,7 +52,7 @@ describe('draft card', () => {
     const trip = buildActiveTrip({ drivenKm: 620 });
     await renderDraft({ drafts: [buildDraft({ tripId: trip.id })], records: { trip: [trip] } });
 
-    await pressButton('Confirmar');
+    await pressControl('Confirmar');
 
     expect(screen.getByLabelText(/^Lucro da viagem: R\$\s4\.380,00/)).toBeOnTheScreen();
     expect(screen.getByLabelText(/^Custo por km: R\$\s1,00/)).toBeOnTheScreen();
@@ -58,9 +60,9 @@ describe('draft card', () => {
 
   it('is open again after Undo, with no entry', async () => {
     const records = await renderDraft();
-    await pressButton('Confirmar');
+    await pressControl('Confirmar');
 
-    await pressButton('Desfazer');
+    await pressControl('Desfazer');
 
     expect(records.listEntries()).toEqual([]);
     expect(screen.getByRole('button', { name: 'Confirmar' })).toBeEnabled();
@@ -68,10 +70,10 @@ describe('draft card', () => {
 
   it('stops offering Undo after its duration', async () => {
     await renderDraft();
-    await pressButton('Descartar');
+    await pressControl('Descartar');
     expect(screen.getByRole('button', { name: 'Desfazer' })).toBeOnTheScreen();
 
-    await advanceTime(DRAFT_UNDO_DURATION_MS);
+    await act(() => jest.advanceTimersByTimeAsync(DRAFT_UNDO_DURATION_MS));
 
     expect(screen.queryByRole('button', { name: 'Desfazer' })).toBeNull();
   });
@@ -79,8 +81,8 @@ describe('draft card', () => {
   it('saves the draft from the entry form after Edit', async () => {
     const records = await renderDraft({ drafts: [buildDraft({ liters: 100, receiptKey: 'nfce-1' })] });
 
-    await pressButton('Editar');
-    await pressButton(/^Salvar/);
+    await pressControl('Editar');
+    await pressControl(/^Salvar/);
 
     expect(records.listEntries()).toMatchObject([{ liters: 100, receiptKey: 'nfce-1', source: 'text' }]);
     expect(screen.getByRole('button', { name: /^Combustível · .*Salvo$/ })).toBeOnTheScreen();
@@ -94,11 +96,51 @@ describe('draft card', () => {
     expect(screen.getByText(/Este recibo já foi lançado/)).toBeOnTheScreen();
   });
 
+  it("saves a driver's draft on their trip, in their name", async () => {
+    const drafts = [buildDraft({ tripId: 'trip-1' })];
+    const records = await renderDraft({ account: DRIVER_ACCOUNT, drafts, records: { trip: [buildActiveTrip()] } });
+
+    await pressControl('Confirmar');
+
+    expect(records.listTripEntries('trip-1')).toContainEqual(
+      expect.objectContaining({ amountCents: 62_000, createdBy: DRIVER_ACCOUNT.user.id }),
+    );
+  });
+});
+
+describe('payment draft', () => {
+  it('shows what is left to receive', async () => {
+    await renderDraft({ drafts: [ADVANCE], records: { trip: [buildActiveTrip()] } });
+
+    expect(screen.getByText(/Fica a receber R\$\s2\.000,00/)).toBeOnTheScreen();
+  });
+
+  it('says before Confirm that its proof stays only in the chat', async () => {
+    await renderAssistant({ drafts: [ADVANCE], records: { trip: [buildActiveTrip()] } });
+
+    await pressControl('Enviar PDF');
+
+    expect(screen.getByText('O arquivo fica só na conversa.')).toBeOnTheScreen();
+  });
+
+  it('stays a payment of the trip that the user picked, after Edit', async () => {
+    const drafts = [buildDraft({ kind: 'revenue', categoryId: 'freight', amountCents: 123_400 })];
+    const records = await renderDraft({ drafts, records: { trip: [buildFinishedTrip({ originName: 'Jataí, GO' })] } });
+    await pressControl(/É pagamento de um frete/);
+    await pressControl(/^Jataí/);
+
+    await pressControl('Editar');
+    await pressControl('Salvar');
+    await pressControl('Sim, é pagamento');
+
+    expect(records.listRecords('payment')).toMatchObject([{ tripId: 'trip-1', amountCents: 123_400 }]);
+  });
+
   it('saves an advance as new revenue when the user says so', async () => {
     const records = await renderDraft({ drafts: [ADVANCE], records: { trip: [buildActiveTrip()] } });
 
-    await pressButton('É uma receita nova');
-    await pressButton('Confirmar');
+    await pressControl(/É uma receita nova/);
+    await pressControl('Confirmar');
 
     expect(records.listRecords('payment')).toEqual([]);
     expect(records.listTripEntries('trip-1')).toHaveLength(2);
@@ -108,9 +150,9 @@ describe('draft card', () => {
     const trips = [buildActiveTrip(), buildFinishedTrip({ id: 'trip-2', originName: 'Jataí, GO' })];
     const records = await renderDraft({ drafts: [ADVANCE], records: { trip: trips } });
 
-    await pressButton(/^Viagem: Sorriso/);
-    await pressButton(/^Jataí/);
-    await pressButton('Confirmar');
+    await pressControl(/^Viagem: Sorriso/);
+    await pressControl(/^Jataí/);
+    await pressControl('Confirmar');
 
     expect(records.listRecords('payment')).toMatchObject([{ tripId: 'trip-2', paymentType: 'advance' }]);
   });

@@ -2,7 +2,6 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
-import { LIMITS } from '@/api/generated/limits';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { useCommand } from '@/components/use-command';
@@ -12,6 +11,7 @@ import type { MessageDraft } from '@/data/assistant/message-store';
 import type { DraftKey } from '@/data/assistant/read-draft';
 import { useRecords } from '@/data/hooks/use-records';
 import { useUserSession } from '@/data/hooks/use-session';
+import { exceedsFutureLimit } from '@/domain/future-limit';
 import { useServices } from '@/services/services';
 import { openDraftForm } from '../navigation';
 import { DraftAmount } from './draft-amount';
@@ -20,14 +20,20 @@ import { DraftRows } from './draft-rows';
 import { DuplicateWarning } from './duplicate-warning';
 import { PaymentChoice } from './payment-choice';
 
-export function DraftCard({ draftKey, draft }: { draftKey: DraftKey; draft: MessageDraft }): ReactElement {
+interface DraftCardProps {
+  draftKey: DraftKey;
+  draft: MessageDraft;
+  hasReceipt: boolean;
+}
+
+export function DraftCard({ draftKey, draft, hasReceipt }: DraftCardProps): ReactElement {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const { clock } = useUserSession();
   const { runCommand } = useCommand();
   const trips = useRecords('trip');
   const payment = findDraftPayment(draft, trips, useRecords('payment'));
-  const isTooLate = Date.parse(draft.occurredAt) - Date.parse(clock.getTimestamp()) > LIMITS.maxFutureOffsetMs;
+  const isTooLate = exceedsFutureLimit(draft.occurredAt, clock.getTimestamp());
 
   function applyEdits(edits: Partial<MessageDraft>): void {
     runCommand((session) => editDraft(session, draftKey, edits));
@@ -47,7 +53,7 @@ export function DraftCard({ draftKey, draft }: { draftKey: DraftKey; draft: Mess
   return (
     <Card role="group" aria-label={t('assistant.draft.label')} className="gap-1">
       {payment ? (
-        <PaymentHeading payment={payment} onEdit={applyEdits} />
+        <PaymentHeading draft={draft} payment={payment} onEdit={applyEdits} />
       ) : (
         <EntryHeading draft={draft} onEdit={applyEdits} />
       )}
@@ -55,13 +61,13 @@ export function DraftCard({ draftKey, draft }: { draftKey: DraftKey; draft: Mess
       <DraftRows
         draft={draft}
         payment={payment}
-        dateError={isTooLate ? t('assistant.draft.futureDate') : undefined}
+        dateError={isTooLate ? t('entries.dateTooLate') : undefined}
         onEdit={applyEdits}
       />
       <View className="gap-2">
         {draft.receiptKey ? <DuplicateWarning receiptKey={draft.receiptKey} messageId={draftKey.messageId} /> : null}
         {isFreightDraft(draft) && trips.length > 0 && (
-          <PaymentChoice isPayment={payment !== null} onEdit={applyEdits} />
+          <PaymentChoice isPayment={payment !== null} hasReceipt={hasReceipt} onEdit={applyEdits} />
         )}
         <Button
           icon={Check}

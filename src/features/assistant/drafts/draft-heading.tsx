@@ -13,7 +13,7 @@ import { useCategoryName } from '@/components/use-category-name';
 import { useRecords } from '@/data/hooks/use-records';
 import { listSelectableCategories } from '@/domain/categories';
 import { calculatePricePerLiter } from '@/domain/fuel-economy';
-import { formatUnitPrice } from '@/domain/money';
+import { formatMoney, formatUnitPrice } from '@/domain/money';
 import { formatLiters } from '@/domain/numbers';
 import type { PaymentProposal } from '@/domain/payment-matching';
 import { useLanguage } from '@/i18n/use-language';
@@ -25,7 +25,7 @@ interface HeadingProps {
   categoryId: string;
   name: string;
   details: string;
-  badge: ReactElement;
+  badge?: ReactElement;
   onPress: () => void;
 }
 
@@ -85,7 +85,7 @@ export function EntryHeading({ draft, onEdit }: DraftFieldProps): ReactElement {
       />
       <OptionSheet
         isOpen={isSheetOpen}
-        title={t('assistant.draft.category')}
+        title={t('entries.category')}
         options={categories.map((category) => ({
           value: category.id,
           label: getCategoryName(category.id),
@@ -101,23 +101,25 @@ export function EntryHeading({ draft, onEdit }: DraftFieldProps): ReactElement {
 }
 
 export function PaymentHeading({
+  draft,
   payment,
   onEdit,
-}: Pick<DraftFieldProps, 'onEdit'> & { payment: PaymentProposal }): ReactElement {
+}: DraftFieldProps & { payment: PaymentProposal }): ReactElement {
   const { t } = useTranslation();
+  const remainingCents = payment.dueCents - payment.receivedCents - (draft.amountCents ?? 0);
+  const amount = formatMoney(Math.abs(remainingCents), useLanguage());
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
       <Heading
         categoryId="other-revenue"
         name={t(`assistant.payment.${payment.paymentType}`)}
-        details=""
-        badge={<Badge label={t('assistant.payment.badge')} tone="accent" />}
+        details={t(remainingCents < 0 ? 'assistant.payment.excess' : 'assistant.payment.remaining', { amount })}
         onPress={() => setIsSheetOpen(true)}
       />
       <OptionSheet
         isOpen={isSheetOpen}
-        title={t('assistant.payment.badge')}
+        title={t('assistant.payment.title')}
         options={PAYMENT_TYPES.map((value) => ({ value, label: t(`assistant.payment.${value}`) }))}
         value={payment.paymentType}
         onSelect={(paymentType) => onEdit({ paymentType, paymentTripId: payment.trip.id })}

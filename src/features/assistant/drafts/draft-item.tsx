@@ -12,13 +12,13 @@ export function DraftItem(draftKey: DraftKey): ReactElement | null {
   // The figures are the trip's current ones, so older cards would only repeat them.
   const showsFigures = useIsLastConfirmedDraft(draftKey);
   if (!view) return null;
-  const { draft, state, entry, payment } = view;
+  const { draft, state, entry, payment, receipt } = view;
   const undoButton = <UndoButton draftKey={draftKey} closedAtMs={draft.closedAtMs} />;
 
   function renderCard(): ReactElement {
     if (entry) return <SavedEntryCard entry={entry} showsFigures={showsFigures} undoButton={undoButton} />;
     if (payment) return <SavedPaymentCard payment={payment} showsFigures={showsFigures} undoButton={undoButton} />;
-    if (state === 'open') return <DraftCard draftKey={draftKey} draft={draft} />;
+    if (state === 'open') return <DraftCard draftKey={draftKey} draft={draft} hasReceipt={receipt !== null} />;
     return <ClosedDraftCard draft={draft} isDeleted={state === 'deleted'} undoButton={undoButton} />;
   }
 

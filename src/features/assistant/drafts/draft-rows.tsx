@@ -1,69 +1,34 @@
 import Gauge from 'lucide-react-native/icons/gauge';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import Route from 'lucide-react-native/icons/route';
-import Wallet from 'lucide-react-native/icons/wallet';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DateTimeRow } from '@/components/date-rows';
 import { CitySheet } from '@/components/places/city-sheet';
-import { TripSheet } from '@/components/trip-sheet';
+import { TripRow } from '@/components/trip-row';
 import { DividedRows } from '@/components/ui/card';
 import { DetailRow } from '@/components/ui/detail-row';
-import { useRecord } from '@/data/hooks/use-records';
-import { formatMoney } from '@/domain/money';
 import { formatKm } from '@/domain/numbers';
 import type { PaymentProposal } from '@/domain/payment-matching';
-import { formatRouteName } from '@/domain/route-name';
 import { useLanguage } from '@/i18n/use-language';
 import type { DraftFieldProps } from './draft-field-props';
 
-function PlaceRow({ draft: { placeName, lat, lng }, onEdit }: DraftFieldProps): ReactElement {
+function LocationRow({ draft: { placeName, lat, lng }, onEdit }: DraftFieldProps): ReactElement {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
       <DetailRow
         icon={MapPin}
-        label={t('assistant.draft.place')}
+        label={t('entries.location.label')}
         value={placeName}
         placeholder={t('common.choose')}
         onPress={() => setIsSheetOpen(true)}
       />
       <CitySheet
         isOpen={isSheetOpen}
-        title={t('assistant.draft.place')}
+        title={t('entries.location.label')}
         value={lat === null || lng === null ? null : { lat, lng }}
-        onSelect={(place) => onEdit({ placeName: place.name, lat: place.lat, lng: place.lng })}
-        onClose={() => setIsSheetOpen(false)}
-      />
-    </>
-  );
-}
-
-interface TripRowProps {
-  tripId: string | null;
-  emptyLabel?: string;
-  onSelect: (tripId: string | null) => void;
-}
-
-function TripRow({ tripId, emptyLabel, onSelect }: TripRowProps): ReactElement {
-  const { t } = useTranslation();
-  const trip = useRecord('trip', tripId);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  return (
-    <>
-      <DetailRow
-        icon={Route}
-        label={t('assistant.draft.trip')}
-        value={trip ? formatRouteName(trip) : null}
-        placeholder={t('common.tripPicker.none')}
-        onPress={() => setIsSheetOpen(true)}
-      />
-      <TripSheet
-        isOpen={isSheetOpen}
-        value={tripId}
-        emptyLabel={emptyLabel}
-        onSelect={onSelect}
+        onSelect={(city) => onEdit({ placeName: city.name, lat: city.lat, lng: city.lng })}
         onClose={() => setIsSheetOpen(false)}
       />
     </>
@@ -78,10 +43,10 @@ interface DraftRowsProps extends DraftFieldProps {
 export function DraftRows({ draft, payment, dateError, onEdit }: DraftRowsProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { occurredAt, amountCents, categoryId, odometerKm, tripId } = draft;
+  const { occurredAt, categoryId, odometerKm, tripId } = draft;
   const dateRow = (
     <DateTimeRow
-      label={t('assistant.draft.date')}
+      label={t('entries.date')}
       value={occurredAt}
       error={dateError}
       onChange={(value) => onEdit({ occurredAt: value })}
@@ -89,19 +54,13 @@ export function DraftRows({ draft, payment, dateError, onEdit }: DraftRowsProps)
   );
 
   if (payment) {
-    const remainingCents = payment.dueCents - payment.receivedCents - (amountCents ?? 0);
     return (
       <DividedRows>
         {dateRow}
         <TripRow
-          tripId={payment.trip.id}
+          value={payment.trip.id}
           emptyLabel={t('assistant.payment.asRevenue')}
           onSelect={(paymentTripId) => onEdit({ paymentTripId })}
-        />
-        <DetailRow
-          icon={Wallet}
-          label={t(remainingCents < 0 ? 'assistant.payment.excess' : 'assistant.payment.remaining')}
-          value={formatMoney(Math.abs(remainingCents), language)}
         />
       </DividedRows>
     );
@@ -109,10 +68,10 @@ export function DraftRows({ draft, payment, dateError, onEdit }: DraftRowsProps)
   return (
     <DividedRows>
       {dateRow}
-      <PlaceRow draft={draft} onEdit={onEdit} />
-      <TripRow tripId={tripId} onSelect={(value) => onEdit({ tripId: value })} />
+      <LocationRow draft={draft} onEdit={onEdit} />
+      <TripRow value={tripId} onSelect={(value) => onEdit({ tripId: value })} />
       {categoryId === 'fuel' && odometerKm !== undefined && (
-        <DetailRow icon={Gauge} label={t('assistant.draft.odometer')} value={formatKm(odometerKm, language)} />
+        <DetailRow icon={Gauge} label={t('entries.odometer')} value={formatKm(odometerKm, language)} />
       )}
     </DividedRows>
   );

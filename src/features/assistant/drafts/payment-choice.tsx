@@ -1,27 +1,33 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { TripSheet } from '@/components/trip-sheet';
 import { PressableScale } from '@/components/ui/pressable-scale';
 import { Text } from '@/components/ui/text';
 import type { DraftFieldProps } from './draft-field-props';
 
+interface PaymentChoiceProps extends Pick<DraftFieldProps, 'onEdit'> {
+  isPayment: boolean;
+  hasReceipt: boolean;
+}
+
 /** Switches a freight draft between a payment of a trip and new revenue. */
-export function PaymentChoice({
-  isPayment,
-  onEdit,
-}: Pick<DraftFieldProps, 'onEdit'> & { isPayment: boolean }): ReactElement {
+export function PaymentChoice({ isPayment, hasReceipt, onEdit }: PaymentChoiceProps): ReactElement {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
-    <View className="rounded-tile bg-inset px-3.5 pt-3">
-      <Text variant="secondary" tone="muted">
-        {t(isPayment ? 'assistant.payment.explanation' : 'assistant.payment.revenueExplanation')}
-      </Text>
+    <>
       <PressableScale
-        className="-mt-2 min-h-12 justify-center"
+        className="min-h-12 justify-center rounded-tile bg-inset px-3.5 py-1.5"
         onPress={() => (isPayment ? onEdit({ paymentTripId: null }) : setIsSheetOpen(true))}
       >
+        <Text variant="secondary" tone="muted">
+          {t(isPayment ? 'assistant.payment.explanation' : 'assistant.payment.revenueExplanation')}
+        </Text>
+        {isPayment && hasReceipt && (
+          <Text variant="secondary" tone="muted">
+            {t('assistant.payment.fileStaysInChat')}
+          </Text>
+        )}
         <Text variant="secondary" tone="accent" className="font-semibold underline">
           {t(isPayment ? 'assistant.payment.asRevenue' : 'assistant.payment.asPayment')}
         </Text>
@@ -33,6 +39,6 @@ export function PaymentChoice({
         onSelect={(paymentTripId) => onEdit({ paymentTripId })}
         onClose={() => setIsSheetOpen(false)}
       />
-    </View>
+    </>
   );
 }

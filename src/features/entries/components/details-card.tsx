@@ -1,47 +1,18 @@
-import Route from 'lucide-react-native/icons/route';
-import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DateTimeRow } from '@/components/date-rows';
 import { getFieldError } from '@/components/form/form-context';
 import { withForm } from '@/components/form/use-app-form';
-import type { CurrentPlace } from '@/components/places/use-current-place';
-import { TripSheet } from '@/components/trip-sheet';
+import type { CurrentLocation } from '@/components/places/use-current-location';
+import { TripRow } from '@/components/trip-row';
 import { ListCard } from '@/components/ui/card';
-import { DetailRow } from '@/components/ui/detail-row';
-import { useRecord } from '@/data/hooks/use-records';
-import { formatRouteName } from '@/domain/route-name';
 import { ENTRY_FORM_OPTIONS } from '../entry-values';
+import { LocationRow } from './location-row';
 import { NoteRow } from './note-row';
-import { PlaceRow } from './place-row';
-
-function TripRow({
-  value,
-  onChange,
-}: {
-  value: string | null;
-  onChange: (tripId: string | null) => void;
-}): ReactElement {
-  const { t } = useTranslation();
-  const trip = useRecord('trip', value);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  return (
-    <>
-      <DetailRow
-        icon={Route}
-        label={t('common.tripPicker.title')}
-        value={trip ? formatRouteName(trip) : null}
-        placeholder={t('common.tripPicker.none')}
-        onPress={() => setIsSheetOpen(true)}
-      />
-      <TripSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} value={value} onSelect={onChange} />
-    </>
-  );
-}
 
 export const DetailsCard = withForm({
   ...ENTRY_FORM_OPTIONS,
-  props: {} as { currentPlace: CurrentPlace },
-  render: function DetailFields({ form, currentPlace }) {
+  props: {} as { currentLocation: CurrentLocation },
+  render: function DetailFields({ form, currentLocation }) {
     const { t } = useTranslation();
     return (
       <ListCard>
@@ -56,10 +27,12 @@ export const DetailsCard = withForm({
           )}
         </form.AppField>
         <form.AppField name="tripId">
-          {(field) => <TripRow value={field.state.value} onChange={field.handleChange} />}
+          {(field) => <TripRow value={field.state.value} onSelect={field.handleChange} />}
         </form.AppField>
-        <form.AppField name="place">
-          {(field) => <PlaceRow value={field.state.value} currentPlace={currentPlace} onChange={field.handleChange} />}
+        <form.AppField name="location">
+          {(field) => (
+            <LocationRow value={field.state.value} currentLocation={currentLocation} onChange={field.handleChange} />
+          )}
         </form.AppField>
         <form.AppField name="note">{() => <NoteRow />}</form.AppField>
       </ListCard>

@@ -15,6 +15,7 @@ async function openPhotoDraft() {
   act(() =>
     getMessageStore(session).put({
       id: 'message-1',
+      sequenceNumber: 1,
       content: { source: 'photo', fileId },
       language: 'pt-BR',
       sentAt: TEST_TIME,

@@ -36,7 +36,7 @@ export function EntryDetails({ entry }: { entry: Entry }): ReactElement {
           onPress={() => router.navigate(`/trips/${trip.id}`)}
         />
       )}
-      {placeName !== null && <DetailRow icon={MapPin} label={t('entries.place.label')} value={placeName} />}
+      {placeName !== null && <DetailRow icon={MapPin} label={t('entries.location.label')} value={placeName} />}
       {liters !== null && (
         <DetailRow
           icon={Droplet}

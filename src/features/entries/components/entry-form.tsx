@@ -6,7 +6,7 @@ import { Keyboard } from 'react-native';
 import { useAppForm, useFormBehavior, useSchemaContext } from '@/components/form/use-app-form';
 import { useLeaveGuard } from '@/components/form/use-leave-guard';
 import { PaymentQuestionSheet } from '@/components/payments/payment-question-sheet';
-import { useCurrentPlace } from '@/components/places/use-current-place';
+import { useCurrentLocation } from '@/components/places/use-current-location';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
@@ -38,7 +38,7 @@ interface EntryFormProps {
 export function EntryForm({ title, initialValues, target, notices, onDelete }: EntryFormProps): ReactElement {
   const { t } = useTranslation();
   const { clock } = useUserSession();
-  const currentPlace = useCurrentPlace({ isEnabled: initialValues.place === 'current' });
+  const currentLocation = useCurrentLocation({ isEnabled: initialValues.location === 'current' });
   const formBehavior = useFormBehavior();
   const form = useAppForm({
     ...formBehavior,
@@ -50,7 +50,11 @@ export function EntryForm({ title, initialValues, target, notices, onDelete }: E
     defaultValues: initialValues,
     validators: { onDynamic: createEntrySchema(useSchemaContext(), () => clock.getTimestamp()) },
     onSubmit: ({ value }): Promise<void> =>
-      submitEntry({ fields: readEntryFields(value, currentPlace.place), receipts: value.receipts }),
+      submitEntry({
+        fields: readEntryFields(value, currentLocation.location),
+        receipts: value.receipts,
+        isLocationPending: value.location === 'current' && currentLocation.status === 'locating',
+      }),
   });
   const leaveForm = useLeaveGuard(form);
   const { submitEntry, paymentQuestion } = useEntrySubmit(target, leaveForm);
@@ -86,7 +90,7 @@ export function EntryForm({ title, initialValues, target, notices, onDelete }: E
         {(field) => <CategoryGrid kind={kind} value={field.state.value} onChange={field.handleChange} />}
       </form.AppField>
       {isFuel && <FuelCard form={form} />}
-      <DetailsCard form={form} currentPlace={currentPlace} />
+      <DetailsCard form={form} currentLocation={currentLocation} />
       {kind === 'expense' && (
         <form.AppField name="paidByDriverId">
           {(field) => <PayerCard tripId={tripId} value={field.state.value} onChange={field.handleChange} />}

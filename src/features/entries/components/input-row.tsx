@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { cx } from 'tailwind-variants';
 import { getFieldError, useFieldContext } from '@/components/form/form-context';
 import { BareInput, type BareInputProps } from '@/components/ui/bare-input';
 import { FieldMessage } from '@/components/ui/field-message';
@@ -33,9 +34,7 @@ export function InputRow({ icon, label, suffix, ...inputProps }: InputRowProps):
           returnKeyType="done"
           value={field.state.value}
           onChangeText={field.handleChange}
-          className={
-            field.state.value === '' ? 'min-h-12 flex-1 py-3 text-right' : 'min-h-12 flex-1 py-3 text-right font-medium'
-          }
+          className={cx('min-h-12 flex-1 py-3 text-right', field.state.value !== '' && 'font-medium')}
           {...inputProps}
         />
         {suffix !== undefined && field.state.value !== '' && <Text className="-ml-2 font-medium">{suffix}</Text>}

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { findPaymentProposal } from '@/data/commands/payment-commands';
 import { saveRecord } from '@/data/commands/save-record';
 import { useUserSession } from '@/data/hooks/use-session';
 import { useLanguage } from '@/i18n/use-language';
@@ -22,6 +23,7 @@ export function ManualEntryForm({ tripId }: { tripId: string | undefined }): Rea
         session.preferenceStore.getState().setPreferences({ lastCategoryId: fields.categoryId });
       return saveRecord(session, 'entry', { id, ...fields });
     },
+    findPayment: (fields) => findPaymentProposal(session, fields),
     savePayment: ({ amountCents, occurredAt, note }, { trip, paymentType }) =>
       saveRecord(session, 'payment', { id, tripId: trip.id, paymentType, amountCents, paidAt: occurredAt, note }),
   };

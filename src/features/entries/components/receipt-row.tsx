@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -8,18 +7,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { describeError } from '@/components/describe-error';
+import { usePdfViewer } from '@/components/media/use-pdf-viewer';
 import { viewPhoto } from '@/components/media/view-photo';
 import { Banner } from '@/components/ui/banner';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { PressableScale } from '@/components/ui/pressable-scale';
-import { showSnackbar } from '@/components/ui/snackbar';
 import { Text, type Tone } from '@/components/ui/text';
 import { useCommand } from '@/components/use-command';
 import { type Receipt, retryReceipt } from '@/data/media/receipts';
 import { useFileUri } from '@/data/media/use-media';
 import type { TemporaryFile } from '@/services/file-storage';
-import { useServices } from '@/services/services';
 import { useThemeColor } from '@/theme/use-theme-colors';
 
 const STATE_TONES = { pending: 'warning', uploaded: 'muted', failed: 'negative' } as const;
@@ -55,16 +53,12 @@ function Thumbnail({ isPdf, uri, isLoading }: Pick<RowProps, 'isPdf' | 'uri' | '
 
 function Row({ isPdf, uri, isLoading, status, tone, onRemove }: RowProps): ReactElement {
   const { t } = useTranslation();
-  const { sharing } = useServices();
-  const pdfViewer = useMutation({
-    mutationFn: (pdfUri: string) => sharing.openPdf(pdfUri),
-    onError: () => showSnackbar({ message: t('entries.receipts.openFailed') }),
-  });
+  const viewPdf = usePdfViewer();
   const title = t(isPdf ? 'entries.receipts.pdf' : 'entries.receipts.photo');
 
   function openFile(): void {
     if (uri === undefined) return;
-    if (isPdf) pdfViewer.mutate(uri);
+    if (isPdf) viewPdf(uri);
     else viewPhoto(uri);
   }
 

@@ -1,7 +1,7 @@
 import Camera from 'lucide-react-native/icons/camera';
 import FileText from 'lucide-react-native/icons/file-text';
 import Images from 'lucide-react-native/icons/images';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ApiError } from '@/api/api-error';
@@ -13,7 +13,8 @@ import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
 import { showSnackbar } from '@/components/ui/snackbar';
 import { Text } from '@/components/ui/text';
-import { checkFileSize } from '@/data/media/media-files';
+import { useUserSession } from '@/data/hooks/use-session';
+import { checkFileSize, discardOriginal } from '@/data/media/media-files';
 import type { ReceiptChanges } from '@/data/media/receipt-changes';
 import type { Receipt } from '@/data/media/receipts';
 import { useEntryReceipts } from '@/data/media/use-media';
@@ -30,6 +31,8 @@ interface ReceiptsFieldProps {
 export function ReceiptsField({ entryId, draftReceipt }: ReceiptsFieldProps): ReactElement {
   const { t } = useTranslation();
   const { mediaPicker } = useServices();
+  const session = useUserSession();
+  const pickedFilesRef = useRef<TemporaryFile[]>([]);
   const field = useFieldContext<ReceiptChanges>();
   const { addedFiles, removedIds } = field.state.value;
   const savedReceipts = useEntryReceipts(entryId);
@@ -41,11 +44,18 @@ export function ReceiptsField({ entryId, draftReceipt }: ReceiptsFieldProps): Re
     { icon: FileText, label: 'PDF', pickFile: () => mediaPicker.pickPdf() },
   ];
 
+  // Save copies the files that it attaches, so no original is needed once the form has closed.
+  useEffect(() => {
+    const pickedFiles = pickedFilesRef.current;
+    return () => pickedFiles.forEach((file) => void discardOriginal(session, file));
+  }, [session]);
+
   async function addFile(pickFile: () => Promise<TemporaryFile | null>): Promise<void> {
     if (count >= LIMITS.maxAttachmentsPerEntry) return showSnackbar({ message: t('errors.too_many_receipts') });
     try {
       const file = await pickFile();
       if (!file) return;
+      pickedFilesRef.current.push(file);
       checkFileSize(file);
       field.handleChange((changes) => ({ ...changes, addedFiles: [...changes.addedFiles, file] }));
     } catch (error) {

@@ -2,24 +2,33 @@ import { useQuery } from '@tanstack/react-query';
 import { useId, useMemo } from 'react';
 import { useCities } from '@/data/hooks/use-cities';
 import { useUserPreferences } from '@/data/hooks/use-preferences';
-import { useUserSession } from '@/data/hooks/use-session';
+import { useSessionController, useUserSession } from '@/data/hooks/use-session';
 import { readSharedPosition } from '@/data/tracking/location-access';
-import { findNearestCity, formatCityName } from '@/domain/cities';
-import type { Coordinates } from '@/domain/records';
+import { createEntryLocation, type EntryLocation } from '@/domain/places';
 import { useServices } from '@/services/services';
 import { usePermission } from '../use-permission';
 
-export interface CurrentPlace {
-  /** `placeName` is the nearest city; null abroad, or before the list of cities has been downloaded. */
-  place: (Coordinates & { placeName: string | null }) | null;
+export interface CurrentLocation {
+  location: EntryLocation | null;
   /** `off`: location sharing is off. `unavailable`: no fix. `denied` and `blocked`: the permission. */
   status: 'locating' | 'ready' | 'unavailable' | 'off' | 'denied' | 'blocked';
   /** For a tap: asks for the permission if needed, and reads the position again. */
-  locate(): Promise<void>;
+  requestLocation(): Promise<void>;
+}
+
+/** The read shows no prompt, never rejects, and continues after its screen has closed. */
+export function useLocationReader(): () => Promise<EntryLocation | null> {
+  const session = useUserSession();
+  const services = useServices();
+  const { cityStore } = useSessionController();
+  return async () => {
+    const position = await readSharedPosition(session, services);
+    return position && createEntryLocation(cityStore.getState().cities, position);
+  };
 }
 
 /** Reads the position once, without a prompt. */
-export function useCurrentPlace({ isEnabled = true } = {}): CurrentPlace {
+export function useCurrentLocation({ isEnabled }: { isEnabled: boolean }): CurrentLocation {
   const session = useUserSession();
   const services = useServices();
   const { cities } = useCities();
@@ -33,23 +42,18 @@ export function useCurrentPlace({ isEnabled = true } = {}): CurrentPlace {
     enabled: isEnabled && isAllowed,
   });
   const position = isAllowed ? query.data : null;
+  const location = useMemo(() => (position ? createEntryLocation(cities, position) : null), [cities, position]);
 
-  const place = useMemo(() => {
-    if (!position) return null;
-    const city = findNearestCity(cities, position);
-    return { lat: position.lat, lng: position.lng, placeName: city && formatCityName(city) };
-  }, [cities, position]);
-
-  function getStatus(): CurrentPlace['status'] {
+  function getStatus(): CurrentLocation['status'] {
     if (!isLocationSharingEnabled) return 'off';
     if (permission.status !== 'granted') return permission.status ?? 'locating';
-    if (place) return 'ready';
+    if (location) return 'ready';
     return query.isFetching ? 'locating' : 'unavailable';
   }
 
-  async function locate(): Promise<void> {
+  async function requestLocation(): Promise<void> {
     if (isLocationSharingEnabled && (await permission.requestPermission()) === 'granted') await query.refetch();
   }
 
-  return { place, status: getStatus(), locate };
+  return { location, status: getStatus(), requestLocation };
 }
