@@ -182,6 +182,17 @@ describe('end of a session', () => {
     expect(phone.storage.getContents()['user-1.records']).toBeUndefined();
   });
 
+  it("erases an archived driver's stores when they delete their account after the sign-out", async () => {
+    const { api, phone } = await createPhoneWithPendingEntry(DRIVER_ACCOUNT);
+    api.handlers['GET /sync'] = () => createErrorResponse(403, 'access_revoked');
+    api.handlers['DELETE /account'] = () => new Response(null, { status: 204 });
+    await phone.sync();
+
+    await phone.controller.deleteAccount();
+
+    expect(Object.keys(phone.storage.getContents()).filter((id) => id.startsWith('user-1.'))).toEqual([]);
+  });
+
   it('keeps an archived driver signed in while a delete waits for its Undo to expire', async () => {
     const { api, phone } = await createPhoneWithPendingEntry(DRIVER_ACCOUNT);
     api.handlers['GET /sync'] = () => createErrorResponse(403, 'access_revoked');

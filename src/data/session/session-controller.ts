@@ -41,6 +41,7 @@ export interface SessionController {
   refreshAccount(): Promise<void>;
   /** Works offline. Pending changes wait for this user's next sign-in. */
   signOut(): Promise<void>;
+  /** Also works while signed out with the reason `revoked`. */
   deleteAccount(): Promise<void>;
 }
 
@@ -112,12 +113,13 @@ export function createSessionController(dependencies: SessionDependencies): Sess
   }
 
   async function deleteAccount(): Promise<void> {
+    const revokedToken = lifecycle.getRevokedToken();
     try {
-      await lifecycle.getSession().api.deleteAccount();
+      await (revokedToken ? createClient(revokedToken) : lifecycle.getSession().api).deleteAccount();
     } catch (error) {
-      // The answer to a retry whose first attempt succeeded. The session has already ended on it.
-      if (hasApiErrorCode(error, 'account_deleted')) return;
-      throw error;
+      // `account_deleted` answers a retry whose first attempt succeeded. An open session has already ended on it.
+      if (!hasApiErrorCode(error, 'account_deleted')) throw error;
+      if (!revokedToken) return;
     }
     await lifecycle.end('deleted');
   }

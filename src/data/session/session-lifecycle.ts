@@ -22,6 +22,8 @@ export class SessionLifecycle {
     session: null,
   }));
   private current: { session: UserSession; token: string | null; stored: StoredSession } | null = null;
+  /** Outlives an archived driver's session, in memory only, so that they can still delete their account. */
+  private revokedLogin: { userId: string; token: string | null } | null = null;
 
   constructor(
     private readonly dependencies: SessionDependencies,
@@ -36,6 +38,10 @@ export class SessionLifecycle {
 
   getToken(): string | null {
     return this.current?.token ?? null;
+  }
+
+  getRevokedToken(): string | null {
+    return this.revokedLogin?.token ?? null;
   }
 
   async restore(): Promise<void> {
@@ -75,7 +81,8 @@ export class SessionLifecycle {
    */
   async end(reason: SignOutReason | null): Promise<void> {
     const { keyValueStorage, fileStorage, tokenStorage } = this.dependencies;
-    const userId = this.current?.session.userId;
+    const userId = this.current?.session.userId ?? this.revokedLogin?.userId;
+    this.revokedLogin = userId && reason === 'revoked' ? { userId, token: this.getToken() } : null;
     const isFullySynced = this.current?.session.records.outbox.list().length === 0;
     const dropsRecords = reason === 'revoked' || (reason === null && isFullySynced);
     this.current?.session.close();
@@ -105,6 +112,7 @@ export class SessionLifecycle {
     const session = new UserSession(this.dependencies, { account: stored.account, token, onEnded });
     writeJson(this.deviceStore, SESSION_KEY, stored);
     this.current = { session, token, stored };
+    this.revokedLogin = null;
     this.onOpened(session);
     session.sync.start(this.dependencies.connectivity);
     this.snapshotStore.setState({ state: getSessionState(stored), session });

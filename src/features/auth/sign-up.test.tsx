@@ -30,6 +30,19 @@ describe('welcome', () => {
 
     expect(screen.getByText(expectedNotice)).toBeOnTheScreen();
   });
+
+  it('lets an archived driver delete their account', async () => {
+    const { api, getSession } = await renderApp('/settings', { account: DRIVER_ACCOUNT });
+    api.handlers['GET /sync'] = () => createErrorResponse(403, 'access_revoked');
+    api.handlers['DELETE /account'] = () => new Response(null, { status: 204 });
+    await act(() => getSession().sync.syncNow());
+    await flushUpdates();
+
+    await pressControl('Excluir conta');
+    await pressControl('Excluir de vez');
+
+    expect(screen.getByText(/A conta foi excluída/)).toBeOnTheScreen();
+  });
 });
 
 describe('sign-up', () => {

@@ -1,14 +1,13 @@
 import { router } from 'expo-router';
-import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useSessionState } from '@/data/hooks/use-session';
 import { BrandMark } from './components/brand-mark';
+import { SignOutNotice } from './components/sign-out-notice';
 import { WelcomeHero } from './components/welcome-hero';
 
 export function WelcomeScreen(): ReactElement {
@@ -30,7 +29,7 @@ export function WelcomeScreen(): ReactElement {
           onPress={() => router.push('/sign-in')}
         />
       </View>
-      {signOutReason && <Banner icon={Info} tone="warning" message={t(`auth.notices.${signOutReason}`)} />}
+      {signOutReason && <SignOutNotice reason={signOutReason} />}
     </>
   );
   const footer = (
