@@ -13,6 +13,8 @@ const input = {
   basis: { type: 'history', tripCount: 2, km: 3000, expenseCents: 1_000_000 },
 };
 
+const createEntryLister = (entries) => (tripId) => entries.filter((entry) => entry.tripId === tripId);
+
 it('estimates from the unrounded cost per km', () => {
   expect(estimateFreight(input)).toEqual({ km: 1000, costPerKmCents: 333, costCents: 333_333, profitCents: 166_667 });
 });
@@ -39,7 +41,7 @@ it("rests on the truck's ten latest finished trips", () => {
     buildFinishedTrip({ id: `trip-${index}`, drivenKm: 100, finishedAt: `2027-01-${10 + index}T12:00:00.000Z` }),
   );
   const entries = trips.map(({ id }, index) => buildEntry({ tripId: id, amountCents: index === 0 ? 999_999 : 30_000 }));
-  expect(calculateTruckCostBasis('truck-1', trips, entries)).toEqual({
+  expect(calculateTruckCostBasis('truck-1', trips, createEntryLister(entries))).toEqual({
     type: 'history',
     tripCount: 10,
     km: 1000,
@@ -53,7 +55,7 @@ it.each([
   ['without km', buildFinishedTrip()],
   ['without expenses', buildFinishedTrip({ id: 'trip-2', drivenKm: 100 })],
 ])('does not rest on a trip that is %s', (_, trip) => {
-  expect(calculateTruckCostBasis('truck-1', [trip], [buildEntry({ tripId: 'trip-1' })])).toBeNull();
+  expect(calculateTruckCostBasis('truck-1', [trip], createEntryLister([buildEntry({ tripId: 'trip-1' })]))).toBeNull();
 });
 
 it('multiplies tonnes by the rate and rounds half a cent up', () => {

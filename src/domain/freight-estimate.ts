@@ -1,6 +1,7 @@
+import { sumEntries } from './period-totals';
 import type { Entry, Trip } from './records';
 import { compareStrings } from './text-folding';
-import { calculateTripResults, sumTripResults } from './trip-reports';
+import { sumTripResults, type TripResult } from './trip-reports';
 import { getTripKm } from './trip-totals';
 
 const RECENT_TRIP_COUNT = 10;
@@ -13,7 +14,7 @@ interface HistoryBasis {
 }
 
 /** Covers diesel alone: no tolls, food or maintenance. */
-interface FuelBasis {
+export interface FuelBasis {
   type: 'fuel';
   /** In reais. */
   pricePerLiter: number;
@@ -42,14 +43,17 @@ export interface FreightEstimate {
 export function calculateTruckCostBasis(
   truckId: string,
   trips: readonly Trip[],
-  entries: readonly Entry[],
+  listTripEntries: (tripId: string) => readonly Entry[],
 ): HistoryBasis | null {
   const finishedTrips = trips
     .filter((trip) => trip.truckId === truckId && trip.status === 'finished' && getTripKm(trip) > 0)
     .sort((a, b) => compareStrings(b.finishedAt ?? '', a.finishedAt ?? ''));
-  const results = calculateTripResults(finishedTrips, entries)
-    .filter((result) => result.expenseCents > 0)
-    .slice(0, RECENT_TRIP_COUNT);
+  const results: TripResult[] = [];
+  for (const trip of finishedTrips) {
+    const totals = sumEntries(listTripEntries(trip.id));
+    if (totals.expenseCents > 0) results.push({ trip, ...totals });
+    if (results.length === RECENT_TRIP_COUNT) break;
+  }
   if (results.length === 0) return null;
   const { km, expenseCents } = sumTripResults(results);
   return { type: 'history', tripCount: results.length, km, expenseCents };

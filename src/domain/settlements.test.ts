@@ -2,9 +2,11 @@ import { buildCashAdvance, buildDriver, buildEntry, buildFinishedTrip, buildSett
 import { createMonthPeriod } from './periods';
 import {
   calculateCommission,
+  createUnsettledFilter,
   extendPeriodToItems,
   getSettlementId,
   listUnsettledItems,
+  listUnsettledTrips,
   selectPeriodItems,
   sumSettlementItems,
 } from './settlements';
@@ -21,8 +23,17 @@ const records = {
   cashAdvances: [buildCashAdvance({ amountCents: 50_000 })],
   settlements: [],
 };
-const listJanuaryItems = (overrides = {}) =>
-  selectPeriodItems(listUnsettledItems(driver, { ...records, ...overrides }), january);
+
+function listItems(overrides, payee = driver) {
+  const { trips: allTrips, entries, cashAdvances, settlements } = { ...records, ...overrides };
+  const isUnsettled = createUnsettledFilter(settlements);
+  const trips = listUnsettledTrips(payee, allTrips, isUnsettled);
+  const tripEntryLists = trips.map(({ id }) => entries.filter(({ tripId }) => tripId === id));
+  const driverPaidEntries = entries.filter(({ paidByDriverId }) => paidByDriverId === payee.id);
+  return listUnsettledItems(payee, { trips, tripEntryLists, driverPaidEntries, cashAdvances }, isUnsettled);
+}
+
+const listJanuaryItems = (overrides = {}) => selectPeriodItems(listItems(overrides), january);
 const listItemTypes = (overrides) => listJanuaryItems(overrides).map(({ type }) => type);
 
 it('owes R$ 330 for 9% of R$ 10,000 net of R$ 3,000 fuel, R$ 200 paid by the driver and R$ 500 advanced', () => {
@@ -52,7 +63,7 @@ it.each([{ status: 'cancelled' }, { finishedAt: '2027-02-01T03:00:00.000Z' }])(
 );
 
 it("lists none of another driver's items", () => {
-  expect(listUnsettledItems({ ...driver, id: 'driver-2' }, records)).toEqual([]);
+  expect(listItems({}, { ...driver, id: 'driver-2' })).toEqual([]);
 });
 
 it.each([
@@ -73,7 +84,7 @@ it.each([
 
 it("extends a period to an earlier item's day in the account's time zone", () => {
   const cashAdvances = [buildCashAdvance({ paidAt: '2026-12-21T01:00:00.000Z' })];
-  const items = listUnsettledItems(driver, { ...records, cashAdvances });
+  const items = listItems({ cashAdvances });
   expect(extendPeriodToItems(january, items, 'America/Sao_Paulo')).toMatchObject({
     startDate: '2026-12-20',
     endDate: '2027-01-31',

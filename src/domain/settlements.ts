@@ -1,4 +1,3 @@
-import { groupBy } from './group-by';
 import { sumAmountCents } from './money';
 import { createCustomPeriod, isInPeriod, type Period } from './periods';
 import type { CashAdvance, Driver, Entry, Settlement, Trip } from './records';
@@ -18,11 +17,16 @@ export interface DatedItem {
 }
 
 export interface SettlementRecords {
+  /** From `listUnsettledTrips`. */
   trips: readonly Trip[];
-  entries: readonly Entry[];
+  /** `tripEntryLists[index]` are the entries of `trips[index]`. */
+  tripEntryLists: readonly (readonly Entry[])[];
+  driverPaidEntries: readonly Entry[];
   cashAdvances: readonly CashAdvance[];
-  settlements: readonly Settlement[];
 }
+
+/** Tests whether no closed settlement holds an item. */
+export type UnsettledFilter = (type: SettlementItem['type'], sourceId: string) => boolean;
 
 export interface SettlementTotals {
   commissionCents: number;
@@ -62,7 +66,7 @@ export function calculateCommission(
   trip: Trip,
   entries: readonly Entry[],
 ): { baseCents: number; commissionCents: number } {
-  const fuelCents = sumAmountCents(entries.filter((entry) => entry.tripId === trip.id && entry.categoryId === 'fuel'));
+  const fuelCents = sumAmountCents(entries.filter((entry) => entry.categoryId === 'fuel' && entry.tripId === trip.id));
   const baseCents = Math.max(trip.freightCents - (driver.commissionBase === 'net_of_fuel' ? fuelCents : 0), 0);
   const commissionCents = Math.round((baseCents * (driver.commissionBasisPoints ?? 0)) / BASIS_POINTS_PER_UNIT);
   return { baseCents, commissionCents };
@@ -77,41 +81,42 @@ function createDatedItem(
   return { item: { type, sourceId, amountCents }, timestamp };
 }
 
-function listDatedItems(driver: Driver, { trips, entries, cashAdvances }: SettlementRecords): DatedItem[] {
-  const fuelEntries = entries.filter((entry) => entry.categoryId === 'fuel');
-  const entriesByTripId = groupBy(fuelEntries, (entry) => entry.tripId);
-  const commissions = trips.flatMap((trip) => {
-    if (trip.driverId !== driver.id || trip.status !== 'finished' || trip.finishedAt === null) return [];
-    const { commissionCents } = calculateCommission(driver, trip, entriesByTripId.get(trip.id) ?? []);
+export function createUnsettledFilter(settlements: readonly Settlement[]): UnsettledFilter {
+  const settledIds = { commission: new Set<string>(), expense: new Set<string>(), cashAdvance: new Set<string>() };
+  for (const { items } of settlements.filter(({ status }) => status === 'closed')) {
+    for (const { type, sourceId } of items) settledIds[type].add(sourceId);
+  }
+  return (type, sourceId) => !settledIds[type].has(sourceId);
+}
+
+/** The finished trips whose commission is still owed to `driver`. */
+export function listUnsettledTrips(driver: Driver, trips: readonly Trip[], isUnsettled: UnsettledFilter): Trip[] {
+  if (!driver.commissionBasisPoints) return [];
+  return trips.filter(
+    ({ id, driverId, status }) => driverId === driver.id && status === 'finished' && isUnsettled('commission', id),
+  );
+}
+
+/** The items of any date that no closed settlement holds. For a closed settlement, show its own `items`. */
+export function listUnsettledItems(
+  driver: Driver,
+  { trips, tripEntryLists, driverPaidEntries, cashAdvances }: SettlementRecords,
+  isUnsettled: UnsettledFilter,
+): DatedItem[] {
+  const commissions = trips.flatMap((trip, index) => {
+    const { commissionCents } = calculateCommission(driver, trip, tripEntryLists[index] ?? []);
+    if (commissionCents === 0 || trip.finishedAt === null) return [];
     return createDatedItem('commission', trip.id, commissionCents, trip.finishedAt);
   });
-  const expenses = entries
-    .filter((entry) => entry.paidByDriverId === driver.id && entry.kind === 'expense')
+  const expenses = driverPaidEntries
+    .filter(({ id, kind }) => kind === 'expense' && isUnsettled('expense', id))
     .map(({ id, amountCents, occurredAt }) => createDatedItem('expense', id, amountCents, occurredAt));
   const advances = cashAdvances
-    .filter((cashAdvance) => cashAdvance.driverId === driver.id)
+    .filter(({ id, driverId }) => driverId === driver.id && isUnsettled('cashAdvance', id))
     .map(({ id, amountCents, paidAt }) => createDatedItem('cashAdvance', id, amountCents, paidAt));
   return [commissions, expenses, advances].flatMap((items) =>
     items.sort((a, b) => compareStrings(a.timestamp, b.timestamp)),
   );
-}
-
-function getItemKey(item: SettlementItem): string {
-  return `${item.type}:${item.sourceId}`;
-}
-
-/** Tests whether no closed settlement holds an item. */
-export function createUnsettledFilter(settlements: readonly Settlement[]): (item: SettlementItem) => boolean {
-  const settledKeys = new Set(
-    settlements.filter(({ status }) => status === 'closed').flatMap(({ items }) => items.map(getItemKey)),
-  );
-  return (item) => !settledKeys.has(getItemKey(item));
-}
-
-/** The items of any date that no closed settlement holds. For a closed settlement, show its own `items`. */
-export function listUnsettledItems(driver: Driver, records: SettlementRecords): DatedItem[] {
-  const isUnsettled = createUnsettledFilter(records.settlements);
-  return listDatedItems(driver, records).filter(({ item }) => item.amountCents > 0 && isUnsettled(item));
 }
 
 export function selectPeriodItems(datedItems: readonly DatedItem[], period: Period): SettlementItem[] {

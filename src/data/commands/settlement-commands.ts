@@ -12,7 +12,8 @@ export function closeSettlement(
   confirmedItems: readonly SettlementItem[],
 ): Settlement | undefined {
   const settlements = session.records.listRecords('settlement');
-  const items = confirmedItems.filter(createUnsettledFilter(settlements));
+  const isUnsettled = createUnsettledFilter(settlements);
+  const items = confirmedItems.filter(({ type, sourceId }) => isUnsettled(type, sourceId));
   if (items.length === 0) return undefined;
   return saveRecord(session, 'settlement', {
     id: getSettlementId(driverId, period, settlements),

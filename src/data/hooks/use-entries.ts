@@ -24,6 +24,11 @@ export function useTripEntries(tripId: string): readonly Entry[] {
   return useRecordSelector((records) => records.listTripEntries(tripId));
 }
 
+/** One list per trip, in the order of `trips`. */
+export function useTripEntryLists(trips: readonly Trip[]): readonly (readonly Entry[])[] {
+  return useRecordSelector(useShallow((records: RecordStore) => trips.map(({ id }) => records.listTripEntries(id))));
+}
+
 export function useTripTotals(trip: Trip): TripTotals {
   const entries = useTripEntries(trip.id);
   return useMemo(() => calculateTripTotals(trip, entries), [trip, entries]);

@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { FuelBasis } from '@/domain/freight-estimate';
 import type { Language } from '@/domain/records';
 import type { KeyValueStore } from '@/services/key-value-storage';
 import { readJson, writeJson } from '../storage/json-values';
@@ -13,6 +14,7 @@ export interface DevicePreferences {
 export interface UserPreferences {
   isLocationSharingEnabled: boolean;
   lastCategoryId: string | null;
+  lastFuelBasis: FuelBasis | null;
 }
 
 export type PreferenceStore<Values> = StoreApi<Values & { setPreferences(changes: Partial<Values>): void }>;
@@ -33,5 +35,9 @@ export function createDevicePreferences(store: KeyValueStore): PreferenceStore<D
 }
 
 export function createUserPreferences(store: KeyValueStore): PreferenceStore<UserPreferences> {
-  return createPreferenceStore<UserPreferences>(store, { isLocationSharingEnabled: true, lastCategoryId: null });
+  return createPreferenceStore<UserPreferences>(store, {
+    isLocationSharingEnabled: true,
+    lastCategoryId: null,
+    lastFuelBasis: null,
+  });
 }

@@ -9,6 +9,7 @@ import { RecordTable } from './record-table';
 export class RecordViews {
   private readonly timeline = new EntryTimeline();
   private readonly entriesByTrip = new GroupIndex<Entry>((entry) => entry.tripId, compareEntriesNewestFirst);
+  private readonly entriesByPayer = new GroupIndex<Entry>((entry) => entry.paidByDriverId, compareEntriesNewestFirst);
   private readonly attachmentsByEntry = new GroupIndex<Attachment>(
     (attachment) => attachment.entryId,
     (first, second) => compareStrings(first.updatedAt, second.updatedAt) || compareStrings(first.id, second.id),
@@ -25,7 +26,7 @@ export class RecordViews {
     driver: new RecordTable(),
     category: new RecordTable(),
     trip: new RecordTable(),
-    entry: new RecordTable([this.timeline, this.entriesByTrip]),
+    entry: new RecordTable([this.timeline, this.entriesByTrip, this.entriesByPayer]),
     attachment: new RecordTable([this.attachmentsByEntry]),
     payment: new RecordTable([this.paymentsByTrip]),
     cashAdvance: new RecordTable(),
@@ -54,6 +55,11 @@ export class RecordViews {
   /** Newest first. */
   listTripEntries(tripId: string): readonly Entry[] {
     return this.entriesByTrip.get(tripId);
+  }
+
+  /** The entries paid from the driver's pocket, newest first. */
+  listDriverPaidEntries(driverId: string): readonly Entry[] {
+    return this.entriesByPayer.get(driverId);
   }
 
   /** Oldest first. */

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { pressControl, typeText } from '@test/user-actions';
+import { openRoute, pressControl, typeText } from '@test/user-actions';
 import {
   buildActiveTrip,
   buildClient,
@@ -171,6 +171,17 @@ describe('the estimate', () => {
     await typeText('Média', '2');
 
     expect(screen.getByLabelText('Custo estimado: R$ 3.100')).toBeOnTheScreen();
+  });
+
+  it('remembers the diesel price and km/L for the next trip', async () => {
+    await renderForm('/trips/trip-1/edit', { trip: [buildTrip(ROUTE), buildTrip({ ...ROUTE, id: 'trip-2' })] });
+    await typeText('Preço do diesel', '6,159');
+    await typeText('Média', '2');
+
+    await openRoute('/trips/trip-2/edit');
+
+    expect(screen.getByLabelText('Preço do diesel')).toHaveDisplayValue('6,159');
+    expect(screen.getByLabelText('Média')).toHaveDisplayValue('2');
   });
 });
 

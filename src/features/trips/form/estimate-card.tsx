@@ -6,8 +6,8 @@ import { Card, Divider } from '@/components/ui/card';
 import { StatTile, StatTileRow } from '@/components/ui/stat-tile';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { Text } from '@/components/ui/text';
-import { useAllEntries } from '@/data/hooks/use-entries';
 import { useRecords } from '@/data/hooks/use-records';
+import { useUserSession } from '@/data/hooks/use-session';
 import {
   calculateBreakEvenRateCents,
   calculateTruckCostBasis,
@@ -18,7 +18,7 @@ import {
 import { formatMoney, formatWholeMoney } from '@/domain/money';
 import { formatKm, MISSING_VALUE } from '@/domain/numbers';
 import { useLanguage } from '@/i18n/use-language';
-import { FuelBasisFields, parseFuelBasis } from './fuel-basis-fields';
+import { FuelBasisFields, parseFuelBasis, useFuelBasisTexts } from './fuel-basis-fields';
 import type { Freight } from './trip-form-values';
 
 interface EstimateFiguresProps {
@@ -78,12 +78,12 @@ interface EstimateCardProps {
 export function EstimateCard({ truckId, routeKm, freight }: EstimateCardProps): ReactElement | null {
   const { t } = useTranslation();
   const trips = useRecords('trip');
-  const entries = useAllEntries();
+  const { records } = useUserSession();
   const [includesEmptyReturn, setIncludesEmptyReturn] = useState(false);
-  const [fuelTexts, setFuelTexts] = useState({ pricePerLiter: '', kmPerLiter: '' });
+  const [fuelTexts, setFuelTexts] = useFuelBasisTexts();
   const historyBasis = useMemo(
-    () => (truckId === null ? null : calculateTruckCostBasis(truckId, trips, entries)),
-    [truckId, trips, entries],
+    () => (truckId === null ? null : calculateTruckCostBasis(truckId, trips, (id) => records.listTripEntries(id))),
+    [truckId, trips, records],
   );
   if (truckId === null || routeKm === 0) return null;
 

@@ -6,8 +6,11 @@ import { useSchemaContext } from '@/components/form/use-app-form';
 import { IsInSheetContext } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { TextField, type TextFieldProps } from '@/components/ui/text-field';
-import type { CostBasis } from '@/domain/freight-estimate';
-import { parseDecimal } from '@/domain/numbers';
+import { useCommand } from '@/components/use-command';
+import { useUserPreferences } from '@/data/hooks/use-preferences';
+import type { FuelBasis } from '@/domain/freight-estimate';
+import { formatDecimalInput, parseDecimal } from '@/domain/numbers';
+import { useLanguage } from '@/i18n/use-language';
 
 const RANGES = { pricePerLiter: { min: 1, max: 30 }, kmPerLiter: { min: 0.5, max: 20 } };
 
@@ -20,10 +23,29 @@ function parseFigure(texts: FuelBasisTexts, name: keyof FuelBasisTexts): number 
 }
 
 /** null until both figures are in range. */
-export function parseFuelBasis(texts: FuelBasisTexts): CostBasis | null {
+export function parseFuelBasis(texts: FuelBasisTexts): FuelBasis | null {
   const pricePerLiter = parseFigure(texts, 'pricePerLiter');
   const kmPerLiter = parseFigure(texts, 'kmPerLiter');
   return pricePerLiter === null || kmPerLiter === null ? null : { type: 'fuel', pricePerLiter, kmPerLiter };
+}
+
+/** Starts from the last figures that were both in range, and stores the next such figures. */
+export function useFuelBasisTexts(): [FuelBasisTexts, (texts: FuelBasisTexts) => void] {
+  const language = useLanguage();
+  const { runCommand } = useCommand();
+  const { lastFuelBasis, setPreferences } = useUserPreferences();
+  const [texts, setTexts] = useState({
+    pricePerLiter: formatDecimalInput(lastFuelBasis?.pricePerLiter ?? null, language),
+    kmPerLiter: formatDecimalInput(lastFuelBasis?.kmPerLiter ?? null, language),
+  });
+
+  function changeTexts(nextTexts: FuelBasisTexts): void {
+    setTexts(nextTexts);
+    const basis = parseFuelBasis(nextTexts);
+    if (basis) runCommand(() => setPreferences({ lastFuelBasis: basis }));
+  }
+
+  return [texts, changeTexts];
 }
 
 interface FuelBasisFieldsProps {
@@ -31,7 +53,7 @@ interface FuelBasisFieldsProps {
   onChange: (texts: FuelBasisTexts) => void;
 }
 
-/** These figures are not stored, so one that is out of range warns and never blocks Save. */
+/** These figures are not part of the trip, so one that is out of range warns and never blocks Save. */
 export function FuelBasisFields({ texts, onChange }: FuelBasisFieldsProps): ReactElement {
   const { t } = useTranslation();
   const context = useSchemaContext();
