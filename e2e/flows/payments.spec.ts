@@ -31,6 +31,18 @@ test('an advance and then the balance leave the profit unchanged', async ({ page
   await expect(page.getByTestId('trip-profit')).toHaveText('R$ 6.000,00');
 });
 
+test('a tap outside the payment sheet asks before it discards the typed amount', async ({ page }) => {
+  await openApp(page, await createOwnerWithFreight(), '/trips/trip-1');
+  await clickButton(page, 'Registrar pagamento');
+  await page.getByLabel('Valor', { exact: true }).fill('7.000,00');
+
+  await page.getByRole('button', { name: 'Fechar' }).click({ position: { x: 20, y: 20 } });
+  await clickButton(page, 'Continuar editando');
+  await clickButton(page, 'Salvar');
+
+  await expect(page.getByTestId('trip-payments').getByLabel(/^A receber/)).toContainText('R$ 3.000,00');
+});
+
 test('marking a trip as paid on two offline phones records the balance once', async ({ page, createDevice }) => {
   const owner = await createOwnerWithFreight();
   const phones = [page, await createDevice()];

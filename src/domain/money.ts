@@ -19,6 +19,11 @@ export function formatMoney(cents: number, language: Language): string {
   return formatReais(Math.round(cents) / 100, language, 2, 2);
 }
 
+/** "1.250,00", for an amount field. */
+export function formatAmountInput(cents: number, language: Language): string {
+  return formatNumber(cents / 100, language, 2, 2);
+}
+
 /** "+R$ 17.400,00" or "−R$ 620,00"; zero has no sign. */
 export function formatSignedMoney(cents: number, language: Language): string {
   return (cents > 0 ? '+' : '') + formatMoney(cents, language);

@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildFinishedTrip, buildPayment, buildTruck } from '@test/record-builders';
 import { DRIVER_ACCOUNT, renderApp } from '@test/render-app';
-import { pressControl } from '@test/user-actions';
+import { flushUpdates, pressControl, typeText } from '@test/user-actions';
+import { deleteRecord } from '@/data/commands/delete-record';
 
 const ADVANCE = buildPayment({ amountCents: 700_000 });
 
@@ -47,6 +48,54 @@ it("keeps another phone's note when only the amount is edited", async () => {
   await pressControl('Salvar');
 
   expect(listPayments(app)).toMatchObject([{ amountCents: 750_000, note: 'Pix' }]);
+});
+
+describe('dismissing the sheet', () => {
+  async function dismissSheet() {
+    fireEvent(screen.getByLabelText('Editar pagamento'), 'accessibilityEscape');
+    await flushUpdates();
+  }
+
+  beforeEach(async () => {
+    await renderTrip({ payment: [ADVANCE] });
+    await pressControl(/^Adiantamento/);
+  });
+
+  it('closes an unchanged form without a question', async () => {
+    await dismissSheet();
+
+    expect(screen.queryByLabelText('Valor')).toBeNull();
+  });
+
+  it('keeps the typed amount when the user stays', async () => {
+    await typeText('Valor', '7500');
+    await dismissSheet();
+
+    await pressControl('Continuar editando');
+
+    expect(screen.getByLabelText('Valor')).toHaveDisplayValue('7500');
+  });
+
+  it('shows the stored amount again after the user discards an edit', async () => {
+    await typeText('Valor', '7500');
+    await dismissSheet();
+    await pressControl('Sair sem salvar');
+
+    await pressControl(/^Adiantamento/);
+
+    expect(screen.getByLabelText('Valor')).toHaveDisplayValue('7.000,00');
+  });
+});
+
+it('keeps the typed amount when the payment cannot be saved', async () => {
+  const app = await renderTrip({ payment: [ADVANCE] });
+  await pressControl(/^Adiantamento/);
+  await typeText('Valor', '7500');
+  act(() => void deleteRecord(app.getSession(), 'payment', ADVANCE.id));
+
+  await pressControl('Salvar');
+
+  expect(screen.getByLabelText('Valor')).toHaveDisplayValue('7500');
 });
 
 it('deletes a payment', async () => {

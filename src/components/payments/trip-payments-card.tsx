@@ -11,9 +11,8 @@ import { calculateTripBalance } from '@/domain/payments';
 import type { Payment, Trip } from '@/domain/records';
 import { Button } from '../ui/button';
 import { Card, DividedRows } from '../ui/card';
-import { Sheet } from '../ui/sheet';
 import { useCommand } from '../use-command';
-import { PaymentForm } from './payment-form';
+import { PaymentSheet } from './payment-sheet';
 import { PaymentSummary } from './payment-summary';
 import { TransferRow } from './transfer-row';
 import { useTransferEditor } from './use-transfer-editor';
@@ -67,13 +66,7 @@ export function TripPaymentsCard({ trip }: { trip: Trip }): ReactElement | null 
         </View>
       )}
       {target && (
-        <Sheet
-          isOpen={isOpen}
-          onClose={closeEditor}
-          title={t(target.existing ? 'payments.form.editTitle' : 'payments.form.newTitle')}
-        >
-          <PaymentForm key={target.id} balance={balance} target={target} onDone={closeEditor} />
-        </Sheet>
+        <PaymentSheet key={target.key} balance={balance} target={target} isOpen={isOpen} onClose={closeEditor} />
       )}
     </Card>
   );

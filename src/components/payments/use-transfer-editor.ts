@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { useUserSession } from '@/data/hooks/use-session';
-import type { Transfer } from './transfer-form';
+import type { Transfer } from './transfer-sheet';
 
 export interface TransferTarget<Existing> {
+  /** New on every opening, also of the same record. */
+  key: string;
   /** Fixed when the sheet opens, so that a double tap on Save writes one record. */
   id: string;
   /** The record as it was when the sheet opened; undefined for a new one. */
@@ -26,7 +28,8 @@ export function useTransferEditor<Existing extends Transfer & { id: string }>():
 
   function openEditor(existing?: Existing): void {
     const initialTransfer = existing ?? { amountCents: 0, paidAt: session.clock.getTimestamp(), note: '' };
-    setTarget({ id: existing?.id ?? session.createId(), existing, initialTransfer });
+    const key = session.createId();
+    setTarget({ key, id: existing?.id ?? key, existing, initialTransfer });
     setIsOpen(true);
   }
 

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type Transfer, TransferForm } from '@/components/payments/transfer-form';
+import { type Transfer, TransferSheet } from '@/components/payments/transfer-sheet';
 import type { TransferTarget } from '@/components/payments/use-transfer-editor';
-import { Sheet } from '@/components/ui/sheet';
 import { useCommand } from '@/components/use-command';
 import { deleteRecord } from '@/data/commands/delete-record';
 import { saveRecord, updateRecord } from '@/data/commands/save-record';
@@ -21,27 +20,29 @@ export function CashAdvanceSheet({ driverId, target, isOpen, onClose }: CashAdva
   const { id, existing, initialTransfer } = target;
 
   function saveCashAdvance(transfer: Transfer, changes: Partial<Transfer>): void {
-    runUndoableCommand(t('settlements.cashAdvance.saved'), (session) =>
+    const result = runUndoableCommand(t('settlements.cashAdvance.saved'), (session) =>
       existing
         ? updateRecord(session, 'cashAdvance', id, changes)
         : saveRecord(session, 'cashAdvance', { ...transfer, id, driverId }),
     );
-    onClose();
+    if (result) onClose();
   }
 
   function deleteCashAdvance(): void {
-    runUndoableCommand(t('settlements.cashAdvance.deleted'), (session) => deleteRecord(session, 'cashAdvance', id));
-    onClose();
+    const result = runUndoableCommand(t('settlements.cashAdvance.deleted'), (session) =>
+      deleteRecord(session, 'cashAdvance', id),
+    );
+    if (result) onClose();
   }
 
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={t(`settlements.cashAdvance.${existing ? 'edit' : 'add'}`)}>
-      <TransferForm
-        key={id}
-        initialTransfer={initialTransfer}
-        onSave={saveCashAdvance}
-        onDelete={existing && deleteCashAdvance}
-      />
-    </Sheet>
+    <TransferSheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={t(`settlements.cashAdvance.${existing ? 'edit' : 'add'}`)}
+      initialTransfer={initialTransfer}
+      onSave={saveCashAdvance}
+      onDelete={existing && deleteCashAdvance}
+    />
   );
 }

@@ -63,7 +63,9 @@ export function OpenSettlement({ driver, title }: { driver: Driver; title: strin
       )}
       <ItemSections driver={driver} items={items} onEditCashAdvance={isOwner ? openEditor : undefined} />
       <PastSettlements driverId={driver.id} />
-      {target && <CashAdvanceSheet driverId={driver.id} target={target} isOpen={isOpen} onClose={closeEditor} />}
+      {target && (
+        <CashAdvanceSheet key={target.key} driverId={driver.id} target={target} isOpen={isOpen} onClose={closeEditor} />
+      )}
     </Screen>
   );
 }

@@ -8,18 +8,19 @@ import type { Payment, PaymentType } from '@/domain/records';
 import { useLanguage } from '@/i18n/use-language';
 import { SegmentedControl } from '../ui/segmented-control';
 import { useCommand } from '../use-command';
-import { type QuickAmount, type Transfer, TransferForm } from './transfer-form';
+import { type QuickAmount, type Transfer, TransferSheet } from './transfer-sheet';
 import type { TransferTarget } from './use-transfer-editor';
 
 const PAYMENT_TYPES = ['advance', 'balance'] as const;
 
-interface PaymentFormProps {
+interface PaymentSheetProps {
   balance: TripBalance;
   target: TransferTarget<Payment>;
-  onDone: () => void;
+  isOpen: boolean;
+  onClose: () => void;
 }
 
-export function PaymentForm({ balance, target, onDone }: PaymentFormProps): ReactElement {
+export function PaymentSheet({ balance, target, isOpen, onClose }: PaymentSheetProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const { runUndoableCommand } = useCommand();
@@ -45,7 +46,7 @@ export function PaymentForm({ balance, target, onDone }: PaymentFormProps): Reac
   }
 
   function savePayment(transfer: Transfer, changes: Partial<Transfer>): void {
-    runUndoableCommand(t('payments.saved'), (session) =>
+    const result = runUndoableCommand(t('payments.saved'), (session) =>
       existing
         ? updateRecord(session, 'payment', id, {
             ...changes,
@@ -53,27 +54,28 @@ export function PaymentForm({ balance, target, onDone }: PaymentFormProps): Reac
           })
         : saveRecord(session, 'payment', { ...transfer, id, paymentType, tripId: balance.trip.id }),
     );
-    onDone();
+    if (result) onClose();
   }
 
   function deletePayment(): void {
-    runUndoableCommand(t('payments.deleted'), (session) => deleteRecord(session, 'payment', id));
-    onDone();
+    if (runUndoableCommand(t('payments.deleted'), (session) => deleteRecord(session, 'payment', id))) onClose();
   }
 
   return (
-    <>
+    <TransferSheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={t(existing ? 'payments.form.editTitle' : 'payments.form.newTitle')}
+      initialTransfer={initialTransfer}
+      quickAmounts={existing ? [] : listQuickAmounts()}
+      onSave={savePayment}
+      onDelete={existing && deletePayment}
+    >
       <SegmentedControl
         options={PAYMENT_TYPES.map((value) => ({ value, label: t(`payments.types.${value}`) }))}
         value={paymentType}
         onChange={setPaymentType}
       />
-      <TransferForm
-        initialTransfer={initialTransfer}
-        quickAmounts={existing ? [] : listQuickAmounts()}
-        onSave={savePayment}
-        onDelete={existing && deletePayment}
-      />
-    </>
+    </TransferSheet>
   );
 }

@@ -1,12 +1,11 @@
+import { useStore } from '@tanstack/react-form';
 import Trash from 'lucide-react-native/icons/trash-2';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import * as z from 'zod/mini';
 import { LIMITS } from '@/api/generated/limits';
-import { parseAmountCents } from '@/domain/money';
-import { formatNumber } from '@/domain/numbers';
-import type { Language } from '@/domain/records';
+import { formatAmountInput, parseAmountCents } from '@/domain/money';
 import { DateTimeRow } from '../date-rows';
 import {
   createAmountSchema,
@@ -16,8 +15,10 @@ import {
 } from '../form/field-schemas';
 import { getFieldError } from '../form/form-context';
 import { useAppForm, useFormBehavior, useSchemaContext } from '../form/use-app-form';
+import { confirmDiscard } from '../form/use-leave-guard';
 import { Button } from '../ui/button';
 import { Chip } from '../ui/chip';
+import { Sheet, type SheetProps } from '../ui/sheet';
 
 /** The fields that a freight payment and a cash advance share. */
 export interface Transfer {
@@ -32,13 +33,15 @@ export interface QuickAmount {
   onSelect: () => void;
 }
 
-interface TransferFormProps {
-  /** Read once, so that a sync never resets what was typed. An `amountCents` of 0 leaves the field empty. */
+interface TransferSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose' | 'title'> {
+  /** An `amountCents` of 0 leaves the field empty. */
   initialTransfer: Transfer;
   quickAmounts?: readonly QuickAmount[];
   /** `changes` holds only the fields that differ from `initialTransfer`. */
   onSave: (transfer: Transfer, changes: Partial<Transfer>) => void;
   onDelete?: () => void;
+  /** Shown above the fields. */
+  children?: ReactNode;
 }
 
 type TransferValues = Record<'amount' | 'paidAt' | 'note', string>;
@@ -53,25 +56,28 @@ function createTransferSchema(context: SchemaContext): z.ZodMiniType<TransferVal
   });
 }
 
-function formatAmountInput(cents: number, language: Language): string {
-  return cents === 0 ? '' : formatNumber(cents / 100, language, 2, 2);
-}
-
 function pickChanges(initial: Transfer, transfer: Transfer): Partial<Transfer> {
   return Object.fromEntries(
     Object.entries(transfer).filter(([name, value]) => value !== initial[name as keyof Transfer]),
   );
 }
 
-/** The content of a sheet. */
-export function TransferForm({ quickAmounts = [], onSave, onDelete, ...props }: TransferFormProps): ReactElement {
+/** Asks before a dismissal discards what was typed. A new `key` starts a new form. */
+export function TransferSheet({
+  initialTransfer: initial,
+  quickAmounts = [],
+  onSave,
+  onDelete,
+  onClose,
+  children,
+  ...sheetProps
+}: TransferSheetProps): ReactElement {
   const { t } = useTranslation();
   const context = useSchemaContext();
-  const [initial] = useState(props.initialTransfer);
   const form = useAppForm({
     ...useFormBehavior(),
     defaultValues: {
-      amount: formatAmountInput(initial.amountCents, context.language),
+      amount: initial.amountCents === 0 ? '' : formatAmountInput(initial.amountCents, context.language),
       paidAt: initial.paidAt,
       note: initial.note,
     },
@@ -81,9 +87,15 @@ export function TransferForm({ quickAmounts = [], onSave, onDelete, ...props }: 
       onSave(transfer, pickChanges(initial, transfer));
     },
   });
+  const isChanged = useStore(form.store, (state) => !state.isDefaultValue);
+
+  async function requestClose(): Promise<void> {
+    if (!isChanged || (await confirmDiscard(t))) onClose();
+  }
 
   return (
-    <>
+    <Sheet {...sheetProps} isGuarded={isChanged} onClose={() => void requestClose()}>
+      {children}
       <form.AppField name="amount">
         {(field) => (
           <>
@@ -125,6 +137,6 @@ export function TransferForm({ quickAmounts = [], onSave, onDelete, ...props }: 
         {onDelete && <Button variant="destructive" icon={Trash} label={t('common.delete')} onPress={onDelete} />}
         <Button className="flex-1" label={t('common.save')} onPress={() => void form.handleSubmit()} />
       </View>
-    </>
+    </Sheet>
   );
 }
