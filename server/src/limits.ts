@@ -1,4 +1,4 @@
-/** Validation limits of the API. `npm run generate` in the app copies them to `src/api/generated/limits.ts`. */
+/** Validation limits and retention periods of the API. `npm run generate` in the app copies them to `src/api/generated/limits.ts`. */
 export const LIMITS = {
   maxAmountCents: 100_000_000,
   maxFutureOffsetMs: 24 * 60 * 60 * 1000,
@@ -17,6 +17,7 @@ export const LIMITS = {
   minPasswordLength: 8,
   maxPasswordLength: 200,
   signInCodeLength: 6,
+  signInCodeLifetimeMinutes: 10,
   inviteCodeLength: 10,
   maxMediaBytes: 10 * 1024 * 1024,
   maxAttachmentsPerEntry: 5,
@@ -24,6 +25,10 @@ export const LIMITS = {
   maxChangesPerPush: 500,
   maxTrackBatchesPerPush: 50,
   maxPointsPerTrackBatch: 200,
+  /** For a file that no entry has as an attachment. */
+  mediaRetentionDays: 30,
+  replyRetentionDays: 30,
+  trackRetentionDays: 90,
   freeTruckCount: 1,
   freeDriverCount: 1,
   freeAssistantMessageCount: 30,

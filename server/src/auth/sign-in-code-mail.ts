@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 import type { languageSchema } from '../http/field-schemas.ts';
+import { LIMITS } from '../limits.ts';
 import type { MailMessage } from '../mail/mailer.ts';
-import { CODE_LIFETIME_MINUTES } from './sign-in-codes.ts';
 
 export type Language = z.infer<typeof languageSchema>;
 
@@ -11,7 +11,7 @@ const TEMPLATES: Record<Language, (code: string) => { subject: string; paragraph
     subject: `${code} é o seu código de acesso ao Trecho`,
     paragraphs: [
       `Seu código de acesso ao Trecho é ${code}.`,
-      `Digite-o no aplicativo. Ele vale por ${CODE_LIFETIME_MINUTES} minutos e só pode ser usado uma vez.`,
+      `Digite-o no aplicativo. Ele vale por ${LIMITS.signInCodeLifetimeMinutes} minutos e só pode ser usado uma vez.`,
       'Não passe este código para ninguém. Se não foi você quem pediu, é só ignorar este e-mail.',
     ],
   }),
@@ -19,7 +19,7 @@ const TEMPLATES: Record<Language, (code: string) => { subject: string; paragraph
     subject: `${code} is your Trecho sign-in code`,
     paragraphs: [
       `Your Trecho sign-in code is ${code}.`,
-      `Enter it in the app. It is valid for ${CODE_LIFETIME_MINUTES} minutes and works only once.`,
+      `Enter it in the app. It is valid for ${LIMITS.signInCodeLifetimeMinutes} minutes and works only once.`,
       "Don't share this code with anyone. If you didn't ask for it, you can ignore this e-mail.",
     ],
   }),

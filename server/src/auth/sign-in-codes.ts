@@ -5,7 +5,6 @@ import { LIMITS } from '../limits.ts';
 import { calculateHmac } from './hmac.ts';
 import { signInCodes } from './tables.ts';
 
-export const CODE_LIFETIME_MINUTES = 10;
 const MAX_ATTEMPT_COUNT = 5;
 
 interface SignInCodeKey {
@@ -25,7 +24,11 @@ export function calculateSignInCodeKey(hmacSecret: string, email: string, code: 
 
 /** Replaces the address's previous code. */
 export async function storeSignInCode(database: Database, { emailHmac, codeHmac }: SignInCodeKey): Promise<void> {
-  const state = { codeHmac, attemptCount: 0, expiresAt: new Date(Date.now() + CODE_LIFETIME_MINUTES * 60_000) };
+  const state = {
+    codeHmac,
+    attemptCount: 0,
+    expiresAt: new Date(Date.now() + LIMITS.signInCodeLifetimeMinutes * 60_000),
+  };
   await database
     .insert(signInCodes)
     .values({ emailHmac, ...state })

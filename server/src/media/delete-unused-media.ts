@@ -2,12 +2,12 @@ import { and, eq, isNotNull, isNull, lt, notExists, or, sql } from 'drizzle-orm'
 import { withTimeout } from 'es-toolkit';
 import type { Database } from '../database/client.ts';
 import type { Dependencies } from '../dependencies.ts';
+import { LIMITS } from '../limits.ts';
 import { attachments } from '../sync/tables.ts';
 import { mediaFiles } from './tables.ts';
 
 export type MediaDependencies = Pick<Dependencies, 'database' | 'mediaStore' | 'logger'>;
 
-const HOLD_LIFETIME_DAYS = 30;
 /** Bounds how long a request waits for the media store; the deletion continues after it. */
 const REQUEST_WAIT_TIMEOUT_MS = 5_000;
 
@@ -17,7 +17,7 @@ async function markUnusedFiles(database: Database, ownerId?: string): Promise<vo
     or(
       eq(mediaFiles.holdCount, 0),
       isNull(mediaFiles.uploadedBy),
-      lt(mediaFiles.createdAt, sql`now() - make_interval(days => ${HOLD_LIFETIME_DAYS})`),
+      lt(mediaFiles.createdAt, sql`now() - make_interval(days => ${LIMITS.mediaRetentionDays})`),
     ),
     notExists(database.select().from(attachments).where(eq(attachments.storageKey, mediaFiles.storageKey))),
   );

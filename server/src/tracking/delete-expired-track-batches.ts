@@ -1,8 +1,9 @@
 import { lt } from 'drizzle-orm';
 import type { QueryExecutor } from '../database/client.ts';
+import { LIMITS } from '../limits.ts';
 import { trackBatches } from './tables.ts';
 
-const RETENTION_MS = 90 * 24 * 60 * 60 * 1000;
+const RETENTION_MS = LIMITS.trackRetentionDays * 24 * 60 * 60 * 1000;
 
 /** Trips keep their km, progress and last position. */
 export async function deleteExpiredTrackBatches(executor: QueryExecutor): Promise<void> {

@@ -58,7 +58,10 @@ export function CodeScreen(): ReactElement {
   const idleHint = t(isResent ? 'auth.code.resent' : 'auth.code.hint');
 
   return (
-    <AuthScreen title={t('auth.code.title')} message={t('auth.code.message', { email })}>
+    <AuthScreen
+      title={t('auth.code.title')}
+      message={t('auth.code.message', { email, minuteCount: LIMITS.signInCodeLifetimeMinutes })}
+    >
       <CodeInput code={code} isInvalid={isCodeInvalid} onChange={changeCode} />
       <FieldMessage
         className="px-1"

@@ -7,20 +7,21 @@ import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { LIMITS } from '@/api/generated/limits';
 import { ListCard } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Screen } from '@/components/ui/screen';
 import { StackHeader } from '@/components/ui/screen-header';
 import { Text } from '@/components/ui/text';
 
-/** The periods in these texts are those of the server's scheduled jobs: see docs/server-operation.md. */
+/** `dayCount` is null for data that does not expire after a period. */
 const DATA_KINDS = [
-  { name: 'account', icon: User },
-  { name: 'records', icon: Route },
-  { name: 'receipts', icon: Paperclip },
-  { name: 'track', icon: MapPin },
-  { name: 'assistant', icon: Sparkles },
-  { name: 'licence', icon: IdCard },
+  { name: 'account', icon: User, dayCount: null },
+  { name: 'records', icon: Route, dayCount: null },
+  { name: 'receipts', icon: Paperclip, dayCount: LIMITS.mediaRetentionDays },
+  { name: 'track', icon: MapPin, dayCount: LIMITS.trackRetentionDays },
+  { name: 'assistant', icon: Sparkles, dayCount: LIMITS.replyRetentionDays },
+  { name: 'licence', icon: IdCard, dayCount: null },
 ] as const;
 
 export function KeptDataScreen(): ReactElement {
@@ -31,16 +32,16 @@ export function KeptDataScreen(): ReactElement {
         {t('settings.data.intro')}
       </Text>
       <ListCard>
-        {DATA_KINDS.map(({ name, icon }) => (
+        {DATA_KINDS.map(({ name, icon, dayCount }) => (
           <View key={name} accessible className="flex-row gap-3 py-3">
             <IconTile icon={icon} />
             <View className="flex-1">
               <Text variant="label">{t(`settings.data.items.${name}.title`)}</Text>
               <Text variant="secondary" tone="accent" className="font-medium">
-                {t(`settings.data.items.${name}.period`)}
+                {t(`settings.data.items.${name}.period`, { dayCount })}
               </Text>
               <Text variant="secondary" tone="muted">
-                {t(`settings.data.items.${name}.description`)}
+                {t(`settings.data.items.${name}.description`, { dayCount })}
               </Text>
             </View>
           </View>

@@ -124,3 +124,9 @@ it('keeps the session when the deletion fails', async () => {
   expect(screen.getByText(/O serviço está fora do ar/)).toBeOnTheScreen();
   expect(screen).toHavePathname('/settings/delete-account');
 });
+
+it("states the server's retention period for tracks", async () => {
+  await renderApp('/settings/data');
+
+  expect(screen.getByText('90 dias')).toBeOnTheScreen();
+});
