@@ -5,7 +5,7 @@ import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCities } from '@/data/hooks/use-cities';
 import { createCityIndex, searchCities } from '@/domain/cities';
-import { createCityPlace, type NamedPlace } from '@/domain/places';
+import { createCityPosition, type NamedPosition } from '@/domain/places';
 import type { Coordinates } from '@/domain/records';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
@@ -26,9 +26,9 @@ interface CitySheetProps {
   title: string;
   /** The pin that the map pick starts from. */
   value: Coordinates | null;
-  onSelect: (place: NamedPlace) => void;
+  onSelect: (namedPosition: NamedPosition) => void;
   /** Listed before the user types, in place of the start of the city list. */
-  recentPlaces?: readonly NamedPlace[];
+  recentPlaces?: readonly NamedPosition[];
   /** More ways to choose, such as the current position. Shown before the user types. */
   children?: ReactNode;
 }
@@ -44,10 +44,10 @@ function CitySearch({
   const [query, setQuery] = useState('');
   const cityIndex = useMemo(() => createCityIndex(cities), [cities]);
   const hasQuery = query.trim() !== '';
-  const places =
+  const namedPositions =
     !hasQuery && recentPlaces.length > 0
       ? recentPlaces
-      : searchCities(cityIndex, query, MAX_RESULT_COUNT).map(createCityPlace);
+      : searchCities(cityIndex, query, MAX_RESULT_COUNT).map(createCityPosition);
 
   return (
     <>
@@ -60,19 +60,21 @@ function CitySearch({
           action={{ label: t('common.retry'), onPress: loadCities }}
         />
       )}
-      {status === 'ready' && hasQuery && places.length === 0 && <Text tone="muted">{t('trips.places.noMatches')}</Text>}
-      {(!hasQuery || places.length === 0) && (
+      {status === 'ready' && hasQuery && namedPositions.length === 0 && (
+        <Text tone="muted">{t('trips.places.noMatches')}</Text>
+      )}
+      {(!hasQuery || namedPositions.length === 0) && (
         <Button variant="tinted" size="medium" icon={MapIcon} label={t('trips.places.pickOnMap')} onPress={onOpenMap} />
       )}
       {!hasQuery && children}
       <DividedRows>
-        {places.map((place) => (
+        {namedPositions.map((namedPosition) => (
           <ListRow
-            key={place.name}
-            title={place.name}
+            key={namedPosition.name}
+            title={namedPosition.name}
             leading={<Icon icon={MapPin} color="muted" size={20} />}
             trailing={null}
-            onPress={() => onSelect(place)}
+            onPress={() => onSelect(namedPosition)}
           />
         ))}
       </DividedRows>
@@ -85,9 +87,9 @@ function CitySearch({
 export function CitySheet({ isOpen, onClose, title, value, onSelect, ...searchProps }: CitySheetProps): ReactElement {
   const [isMapOpen, setIsMapOpen] = useState(false);
 
-  function selectPlace(place: NamedPlace): void {
+  function selectPosition(namedPosition: NamedPosition): void {
     onClose();
-    onSelect(place);
+    onSelect(namedPosition);
   }
 
   function openMap(): void {
@@ -98,15 +100,9 @@ export function CitySheet({ isOpen, onClose, title, value, onSelect, ...searchPr
   return (
     <>
       <Sheet isTall isOpen={isOpen} onClose={onClose} title={title}>
-        <CitySearch onSelect={selectPlace} onOpenMap={openMap} {...searchProps} />
+        <CitySearch onSelect={selectPosition} onOpenMap={openMap} {...searchProps} />
       </Sheet>
-      <MapPicker
-        isOpen={isMapOpen}
-        onClose={() => setIsMapOpen(false)}
-        title={title}
-        value={value}
-        onSelect={onSelect}
-      />
+      {isMapOpen && <MapPicker onClose={() => setIsMapOpen(false)} title={title} value={value} onSelect={onSelect} />}
     </>
   );
 }

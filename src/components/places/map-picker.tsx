@@ -1,79 +1,46 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
-import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { View } from 'react-native';
 import { useCities } from '@/data/hooks/use-cities';
-import { createPositionPlace, type NamedPlace } from '@/domain/places';
+import { createNamedPosition, type NamedPosition } from '@/domain/places';
 import type { Coordinates } from '@/domain/records';
-import { GUTTER } from '@/theme/layout';
 import { Button } from '../ui/button';
-import { IconButton } from '../ui/icon-button';
 import { IconTile } from '../ui/icon-tile';
 import { ListRow } from '../ui/list-row';
-import { useTopInset } from '../ui/use-screen-insets';
-import { ThemedMap } from './themed-map';
-
-/** The height, in dp, of the panel's rounded edge over the map. */
-const PANEL_OVERLAP = 28;
+import { FullScreenMap } from './full-screen-map';
 
 interface MapPickerProps {
-  isOpen: boolean;
   onClose: () => void;
-  /** What the place is for, such as "Origin". */
+  /** What the position is for, such as "Origin". */
   title: string;
   /** The pin when the picker opens. */
   value: Coordinates | null;
-  onSelect: (place: NamedPlace) => void;
+  onSelect: (namedPosition: NamedPosition) => void;
 }
 
-function MapPickerContent({ onClose, title, value, onSelect }: MapPickerProps): ReactElement {
+export function MapPicker({ onClose, title, value, onSelect }: MapPickerProps): ReactElement {
   const { t } = useTranslation();
   const { cities } = useCities();
-  const topInset = useTopInset();
-  const paddingBottom = useSafeAreaInsets().bottom + GUTTER;
   const [pin, setPin] = useState(value);
-  const place = pin && createPositionPlace(cities, pin);
+  const namedPosition = pin && createNamedPosition(cities, pin);
 
-  function confirmPlace(): void {
-    if (!place) return;
+  function confirmPosition(): void {
+    if (!namedPosition) return;
     onClose();
-    onSelect(place);
+    onSelect(namedPosition);
   }
 
   return (
-    <View className="flex-1 bg-background">
-      <View className="flex-1" style={{ marginBottom: -PANEL_OVERLAP }}>
-        <ThemedMap
-          accessibilityLabel={t('trips.places.map')}
-          pin={pin}
-          onPick={setPin}
-          topInset={topInset}
-          bottomInset={PANEL_OVERLAP}
-        />
-      </View>
-      <View className="absolute left-5" style={{ top: topInset }}>
-        <IconButton icon={X} label={t('common.close')} onPress={onClose} />
-      </View>
-      <View aria-live="polite" className="gap-1 rounded-t-sheet bg-card px-5 pt-2" style={{ paddingBottom }}>
+    <FullScreenMap accessibilityLabel={t('trips.places.map')} pin={pin} onPick={setPin} onClose={onClose}>
+      <View aria-live="polite" className="gap-1 pt-2">
         <ListRow
           leading={<IconTile icon={MapPin} />}
-          title={place?.name ?? t('trips.places.mapHint')}
+          title={namedPosition?.name ?? t('trips.places.mapHint')}
           subtitle={title}
         />
-        <Button label={t('trips.places.usePlace')} disabled={!place} onPress={confirmPlace} />
+        <Button label={t('trips.places.usePlace')} disabled={!namedPosition} onPress={confirmPosition} />
       </View>
-    </View>
-  );
-}
-
-/** Full screen, not a sheet: a sheet's drag would take the map's pan gesture. */
-export function MapPicker(props: MapPickerProps): ReactElement | null {
-  if (!props.isOpen) return null;
-  return (
-    <Modal animationType="slide" statusBarTranslucent navigationBarTranslucent onRequestClose={props.onClose}>
-      <MapPickerContent {...props} />
-    </Modal>
+    </FullScreenMap>
   );
 }

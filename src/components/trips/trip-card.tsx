@@ -7,7 +7,6 @@ import { useRecord } from '@/data/hooks/use-records';
 import { useAccount } from '@/data/hooks/use-session';
 import { useLiveTrip } from '@/data/tracking/use-live-trip';
 import { formatMoney } from '@/domain/money';
-import { NO_BREAK_SPACE } from '@/domain/numbers';
 import type { Trip } from '@/domain/records';
 import { useLanguage } from '@/i18n/use-language';
 import { MoneyText } from '../money-text';
@@ -25,7 +24,7 @@ interface TripCardProps {
   isCompact?: boolean;
 }
 
-function joinFacts(...facts: (string | undefined)[]): string {
+function joinFacts(...facts: (string | null | undefined)[]): string {
   return facts.filter(Boolean).join(' · ');
 }
 
@@ -38,11 +37,10 @@ function TripDescription({ trip, isCompact }: TripCardProps): ReactElement | nul
   const datesText = useTripDatesText(trip);
   if (isCompact && isOwnTrip) return null;
 
-  const unbrokenDates = datesText?.replaceAll(' ', NO_BREAK_SPACE);
   const driverLine = joinFacts(driver?.name, truck?.plate);
-  const jobLine = isOwnTrip
-    ? joinFacts(client?.name, truck?.plate, unbrokenDates)
-    : joinFacts(unbrokenDates, client?.name);
+  // The dates come first, so that a long name is what gets truncated.
+  const jobLine = joinFacts(datesText, client?.name ?? (isOwnTrip ? truck?.plate : null));
+
   return (
     <View className="flex-row items-start gap-2">
       <View className="flex-1">
@@ -52,7 +50,7 @@ function TripDescription({ trip, isCompact }: TripCardProps): ReactElement | nul
           </Text>
         )}
         {!isCompact && jobLine !== '' && (
-          <Text variant="secondary" tone="muted" numberOfLines={isOwnTrip ? 2 : 1}>
+          <Text variant="secondary" tone="muted" numberOfLines={1}>
             {jobLine}
           </Text>
         )}

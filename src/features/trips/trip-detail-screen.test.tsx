@@ -32,6 +32,14 @@ it('shows the age of the last position', async () => {
   expect(screen.getByTestId('trip-subtitle')).toHaveTextContent('RTA4F21 · 1.240 de 2.000 km · posição há 12 minutos');
 });
 
+it('opens the map full screen', async () => {
+  await renderDetail(buildActiveTrip());
+
+  await pressControl('Ampliar o mapa');
+
+  expect(screen.getByRole('button', { name: 'Fechar' })).toBeOnTheScreen();
+});
+
 it('says so when the trip no longer exists', async () => {
   await renderApp('/trips/unknown');
 

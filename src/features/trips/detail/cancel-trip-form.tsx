@@ -9,8 +9,7 @@ import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Text } from '@/components/ui/text';
 import { cancelTrip } from '@/data/commands/trip-commands';
 import { useTripPayments } from '@/data/hooks/use-records';
-import { formatMoney, parseAmountCents } from '@/domain/money';
-import { formatNumber } from '@/domain/numbers';
+import { formatAmountInput, formatMoney, parseAmountCents } from '@/domain/money';
 import { calculateTripBalance } from '@/domain/payments';
 import type { Language, Trip } from '@/domain/records';
 import { useTripTransition } from './use-trip-transition';
@@ -26,7 +25,7 @@ interface CancelValues {
 function createCancelValues(freightCents: number, receivedCents: number, language: Language): CancelValues {
   if (receivedCents === 0) return { dueShare: 'none', amount: '' };
   if (receivedCents >= freightCents) return { dueShare: 'all', amount: '' };
-  return { dueShare: 'part', amount: formatNumber(receivedCents / 100, language, 2, 2) };
+  return { dueShare: 'part', amount: formatAmountInput(receivedCents, language) };
 }
 
 function createCancelSchema(context: SchemaContext, freightCents: number): z.ZodMiniType<CancelValues, CancelValues> {

@@ -1,14 +1,19 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactElement } from 'react';
+import Maximize from 'lucide-react-native/icons/maximize-2';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
+import { FullScreenMap } from '@/components/places/full-screen-map';
 import { ThemedMap } from '@/components/places/themed-map';
+import { TripProgress } from '@/components/trips/trip-progress';
+import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useTopInset } from '@/components/ui/use-screen-insets';
 import { useLiveTrip } from '@/data/tracking/use-live-trip';
 import { getTripDestination, getTripOrigin } from '@/domain/places';
 import type { Trip } from '@/domain/records';
 import { useThemeColor } from '@/theme/use-theme-colors';
+import { TripHeading } from './trip-heading';
 
 /** In dp: the map's height below the top inset, and the rounded edge of the panel that covers its bottom. */
 export const MAP_HEIGHT = 256;
@@ -33,20 +38,20 @@ export function TripMap({ trip: record }: { trip: Trip }): ReactElement {
   const topInset = useTopInset();
   const background = useThemeColor('background');
   const { trip, position, progressFraction } = useLiveTrip(record);
+  const [isEnlarged, setIsEnlarged] = useState(false);
+  const mapProps = {
+    accessibilityLabel: t('trips.detail.map'),
+    route: trip.routeGeometry,
+    isRouteApproximate: trip.routeSource === 'estimate',
+    drivenRatio: trip.status === 'active' ? progressFraction : null,
+    origin: getTripOrigin(trip),
+    destination: getTripDestination(trip),
+    truckPosition: position,
+  };
 
   return (
     <View className="justify-end" style={{ height: topInset + MAP_HEIGHT }}>
-      <ThemedMap
-        accessibilityLabel={t('trips.detail.map')}
-        route={trip.routeGeometry}
-        isRouteApproximate={trip.routeSource === 'estimate'}
-        drivenRatio={trip.status === 'active' ? progressFraction : null}
-        origin={getTripOrigin(trip)}
-        destination={getTripDestination(trip)}
-        truckPosition={position}
-        topInset={topInset + BUTTON_CLEARANCE}
-        bottomInset={PANEL_EDGE_HEIGHT}
-      />
+      <ThemedMap {...mapProps} topInset={topInset + BUTTON_CLEARANCE} bottomInset={PANEL_EDGE_HEIGHT} />
       {/* Keeps the status bar legible over any map tile. */}
       <LinearGradient
         colors={[`${background}e6`, `${background}00`]}
@@ -55,7 +60,25 @@ export function TripMap({ trip: record }: { trip: Trip }): ReactElement {
       <View className="absolute inset-x-0 h-12 items-center justify-center" style={{ top: topInset }}>
         <RouteNotice trip={trip} />
       </View>
+      <Pressable
+        role="button"
+        aria-label={t('trips.detail.enlargeMap')}
+        className="flex-1 items-end justify-end px-6 pb-3 active:opacity-60"
+        onPress={() => setIsEnlarged(true)}
+      >
+        <View className="size-10 items-center justify-center rounded-full border border-border bg-card">
+          <Icon icon={Maximize} size={18} />
+        </View>
+      </Pressable>
       <View className="-mb-px rounded-t-sheet bg-background" style={{ height: PANEL_EDGE_HEIGHT }} />
+      {isEnlarged && (
+        <FullScreenMap {...mapProps} onClose={() => setIsEnlarged(false)}>
+          <View className="gap-3 pt-5">
+            <TripHeading trip={trip} />
+            {trip.status === 'active' && <TripProgress trip={record} />}
+          </View>
+        </FullScreenMap>
+      )}
     </View>
   );
 }

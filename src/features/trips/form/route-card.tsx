@@ -15,7 +15,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { PressableScale } from '@/components/ui/pressable-scale';
 import { Text } from '@/components/ui/text';
 import { formatKm } from '@/domain/numbers';
-import type { NamedPlace } from '@/domain/places';
+import type { NamedPosition } from '@/domain/places';
 import type { Language } from '@/domain/records';
 import { useLanguage } from '@/i18n/use-language';
 import type { RouteState, TripRoute } from './use-trip-route';
@@ -24,17 +24,17 @@ const END_ICONS = { origin: CircleDot, destination: MapPin };
 
 interface PlaceFieldProps {
   end: 'origin' | 'destination';
-  recentPlaces: readonly NamedPlace[];
+  recentPlaces: readonly NamedPosition[];
 }
 
 export function PlaceField({ end, recentPlaces }: PlaceFieldProps): ReactElement {
   const { t } = useTranslation();
-  const field = useFieldContext<NamedPlace | null>();
+  const field = useFieldContext<NamedPosition | null>();
   const [isOpen, setIsOpen] = useState(false);
-  const place = field.state.value;
+  const namedPosition = field.state.value;
   const error = getFieldError(field);
   const label = t(`trips.fields.${end}`);
-  const text = place?.name ?? t(`trips.form.${end}Placeholder`);
+  const text = namedPosition?.name ?? t(`trips.form.${end}Placeholder`);
 
   return (
     <>
@@ -50,9 +50,9 @@ export function PlaceField({ end, recentPlaces }: PlaceFieldProps): ReactElement
           </Text>
           <Text
             variant="heading"
-            tone={place ? 'foreground' : 'muted'}
+            tone={namedPosition ? 'foreground' : 'muted'}
             numberOfLines={2}
-            className={place ? undefined : 'font-normal'}
+            className={namedPosition ? undefined : 'font-normal'}
           >
             {text}
           </Text>
@@ -63,7 +63,7 @@ export function PlaceField({ end, recentPlaces }: PlaceFieldProps): ReactElement
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
         title={label}
-        value={place}
+        value={namedPosition}
         recentPlaces={recentPlaces}
         onSelect={field.handleChange}
       />

@@ -1,9 +1,9 @@
 import { LIMITS } from '@/api/generated/limits';
 import type { RecordStore } from '@/data/records/record-store';
 import { calculateFreightByWeightCents } from '@/domain/freight-estimate';
-import { parseAmountCents } from '@/domain/money';
-import { formatDecimalInput, formatNumber, parseDecimal } from '@/domain/numbers';
-import { getTripDestination, getTripOrigin, type NamedPlace } from '@/domain/places';
+import { formatAmountInput, parseAmountCents } from '@/domain/money';
+import { formatDecimalInput, parseDecimal } from '@/domain/numbers';
+import { getTripDestination, getTripOrigin, type NamedPosition } from '@/domain/places';
 import type { Language, Trip } from '@/domain/records';
 import { compareStrings } from '@/domain/text-folding';
 import { getTripTimestamp } from '@/domain/trip-order';
@@ -11,8 +11,8 @@ import { getTripTimestamp } from '@/domain/trip-order';
 const MAX_RECENT_PLACE_COUNT = 8;
 
 export interface TripFormValues {
-  origin: NamedPlace | null;
-  destination: NamedPlace | null;
+  origin: NamedPosition | null;
+  destination: NamedPosition | null;
   truckId: string | null;
   trailerId: string | null;
   clientId: string | null;
@@ -55,10 +55,10 @@ function getSoleRecordId(records: RecordStore, type: 'truck' | 'trailer' | 'driv
 }
 
 /** The ends of the latest trips, one per name. */
-export function listRecentPlaces(records: RecordStore): NamedPlace[] {
-  const places = listTripsNewestFirst(records).flatMap((trip) => [getTripDestination(trip), getTripOrigin(trip)]);
-  const names = [...new Set(places.map(({ name }) => name))].slice(0, MAX_RECENT_PLACE_COUNT);
-  return names.flatMap((name) => places.find((place) => place.name === name) ?? []);
+export function listRecentPlaces(records: RecordStore): NamedPosition[] {
+  const ends = listTripsNewestFirst(records).flatMap((trip) => [getTripDestination(trip), getTripOrigin(trip)]);
+  const names = [...new Set(ends.map(({ name }) => name))].slice(0, MAX_RECENT_PLACE_COUNT);
+  return names.flatMap((name) => ends.find((end) => end.name === name) ?? []);
 }
 
 export function createNewTripValues(records: RecordStore, now: string): TripFormValues {
@@ -75,7 +75,6 @@ export function createNewTripValues(records: RecordStore, now: string): TripForm
 
 export function createTripValues(trip: Trip, language: Language): TripFormValues {
   const { truckId, trailerId, clientId, driverId, plannedStartAt, paymentDueDate, ratePerTonneCents } = trip;
-  const formatAmount = (cents: number): string => formatNumber(cents / 100, language, 2, 2);
   return {
     origin: getTripOrigin(trip),
     destination: getTripDestination(trip),
@@ -84,9 +83,9 @@ export function createTripValues(trip: Trip, language: Language): TripFormValues
     clientId,
     driverId,
     freightMode: trip.cargoTonnes !== null && ratePerTonneCents !== null ? 'weight' : 'total',
-    freight: formatAmount(trip.freightCents),
+    freight: formatAmountInput(trip.freightCents, language),
     cargoTonnes: formatDecimalInput(trip.cargoTonnes, language),
-    ratePerTonne: ratePerTonneCents === null ? '' : formatAmount(ratePerTonneCents),
+    ratePerTonne: ratePerTonneCents === null ? '' : formatAmountInput(ratePerTonneCents, language),
     plannedStartAt,
     paymentDueDate,
   };
