@@ -102,6 +102,17 @@ describe('rejections', () => {
     expect(phone.getSyncStatus().pendingCount).toBe(0);
   });
 
+  it('retries a duplicate plate, whose other vehicle may since have been deleted', async () => {
+    const { phone, session, records } = await createSignedInPhone();
+    saveRecord(session, 'truck', { id: 'truck-1', plate: 'RTA4F21' });
+    const change = records.outbox.get({ type: 'truck', id: 'truck-1' });
+    records.write((writer) => writer.putChange({ ...change, rejection: { code: 'invalid', field: 'plate' } }));
+
+    await phone.sync();
+
+    expect(phone.getSyncStatus().pendingCount).toBe(0);
+  });
+
   it.each(['invalid', 'forbidden'])('keeps a record that is %s until the user acts', async (code) => {
     const { phone, records } = await createPhoneWithRejectedEntry(code);
 

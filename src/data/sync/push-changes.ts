@@ -17,11 +17,16 @@ const RETRIED_CODES: RejectionCode[] = ['missing_parent', 'plan_limit'];
 /** A further round sends what the previous one restamped or made room for. */
 const MAX_ROUND_COUNT = 3;
 
+function mayBeAccepted({ rejection, isRecovery }: PendingChange): boolean {
+  // A duplicate plate passes once the other vehicle is gone, and its delete is pushed after every edit.
+  return !rejection || isRecovery || RETRIED_CODES.includes(rejection.code) || rejection.field === 'plate';
+}
+
 function listPushableChanges({ records, clock }: SyncContext): PendingChange[] {
   const deviceTimeMs = clock.getDeviceTimeMs();
   return records.outbox
     .list()
-    .filter((change) => !change.rejection || change.isRecovery || RETRIED_CODES.includes(change.rejection.code))
+    .filter(mayBeAccepted)
     .filter((change) => getRemainingHoldMs(change, deviceTimeMs) === 0)
     .sort(comparePushOrder);
 }
