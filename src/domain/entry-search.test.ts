@@ -61,6 +61,15 @@ it.each(['hospedagem', '621', '58,1', 'rta4f22', 'pedagio paulo'])('finds nothin
   expect(searchIds(query)).toEqual([]);
 });
 
+it("finds an entry without a city by its trip's cities", () => {
+  expect(searchIds('sorriso santos')).toEqual(['toll']);
+});
+
+it("does not find an entry that has a city by its trip's cities", () => {
+  const entries = [buildEntry({ tripId: 'trip-1', placeName: 'Jataí, GO' })];
+  expect(new EntrySearch().findEntries({ ...records, entries }, 'santos')).toEqual([]);
+});
+
 it('keeps every entry for a blank query', () => {
   expect(searchIds('  ')).toHaveLength(3);
 });

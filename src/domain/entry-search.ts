@@ -20,7 +20,8 @@ interface Row {
   entry: Entry;
   amountCents: number;
   noteId: number;
-  placeId: number;
+  /** The entry's city or, without one, its trip's two cities. */
+  city: Label;
   category: Label;
   /** The trip's client and plate; without a trip, the entry's own truck. */
   assignment: Label;
@@ -59,7 +60,8 @@ export class EntrySearch {
     const plateTexts = new Map(trucks.map(({ id, plate }) => [id, `${plate} ${plate.slice(3)}`]));
     for (const [id, name] of categoryNames) setText(`category:${id}`, name);
     for (const [id, plateText] of plateTexts) setText(`truck:${id}`, plateText);
-    for (const { id, clientId, truckId } of trips) {
+    for (const { id, clientId, truckId, originName, destName } of trips) {
+      setText(`route:${id}`, `${originName} ${destName}`);
       setText(`trip:${id}`, `${clientNames.get(clientId) ?? ''} ${plateTexts.get(truckId) ?? ''}`);
     }
   }
@@ -78,7 +80,9 @@ export class EntrySearch {
       entry,
       amountCents: entry.amountCents,
       noteId: this.textIndex.addText(entry.note),
-      placeId: this.textIndex.addText(entry.placeName ?? ''),
+      city: entry.placeName
+        ? { textId: this.textIndex.addText(entry.placeName) }
+        : this.getLabel(`route:${entry.tripId}`),
       category: this.getLabel(`category:${entry.categoryId}`),
       assignment: this.getLabel(entry.tripId ? `trip:${entry.tripId}` : `truck:${entry.truckId}`),
     };
@@ -92,7 +96,7 @@ export class EntrySearch {
       (row) =>
         matches[row.category.textId] ||
         matches[row.assignment.textId] ||
-        matches[row.placeId] ||
+        matches[row.city.textId] ||
         matches[row.noteId] ||
         (row.amountCents < maxCents && row.amountCents >= minCents),
     );
