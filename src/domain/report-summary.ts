@@ -50,11 +50,13 @@ export function calculateReportSummary(sortedEntries: readonly Entry[], period: 
 
 /**
  * The chart's months, oldest first: the latest six while they include `period`, so that the bars stay in place when
- * one is selected; otherwise six to twelve that end with `period`.
+ * one is selected; otherwise six to twelve that end with `period`, or with the current month inside it.
  */
 export function listChartMonthKeys(period: Period, currentMonthKey: string): string[] {
   const firstMonthKey = period.startDate.slice(0, 7);
-  const lastMonthKey = period.endDate.slice(0, 7);
+  const endMonthKey = period.endDate.slice(0, 7);
+  const hasFutureMonths = firstMonthKey <= currentMonthKey && endMonthKey > currentMonthKey;
+  const lastMonthKey = hasFutureMonths ? currentMonthKey : endMonthKey;
   const isRecent =
     lastMonthKey <= currentMonthKey && firstMonthKey > addMonthsToKey(currentMonthKey, -MIN_CHART_MONTH_COUNT);
   return Array.from({ length: MAX_CHART_MONTH_COUNT }, (_, age) =>
