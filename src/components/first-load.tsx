@@ -4,7 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { useUserSession } from '@/data/hooks/use-session';
 import { useSyncStatus } from '@/data/hooks/use-sync';
 import { EmptyState } from './ui/empty-state';
+import { Screen } from './ui/screen';
+import { StackHeader } from './ui/screen-header';
 import { SkeletonCards } from './ui/skeleton';
+
+const SCREEN_SKELETON_HEIGHTS = [160, 96, 96];
 
 /** True until this phone has all of the account's records: a total shown earlier would be wrong. */
 export function useIsFirstLoad(): boolean {
@@ -26,5 +30,15 @@ export function FirstLoad({ heights }: { heights: readonly number[] }): ReactEle
       message={t('common.firstLoad.message')}
       action={{ label: t('common.retry'), onPress: () => void sync.syncNow() }}
     />
+  );
+}
+
+/** Mounts `children`, a pushed screen, once the phone has every record: totals, limits and checks rest on them. */
+export function FirstLoadGate({ title, children }: { title: string; children: ReactElement }): ReactElement {
+  if (!useIsFirstLoad()) return children;
+  return (
+    <Screen header={<StackHeader title={title} />}>
+      <FirstLoad heights={SCREEN_SKELETON_HEIGHTS} />
+    </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 import { openRoute, pressControl } from '@test/user-actions';
+import { createErrorResponse } from '@test/fake-api';
 import {
   buildActiveTrip,
   buildCashAdvance,
@@ -102,6 +103,13 @@ describe('trips', () => {
 
     expect(screen.getByTestId('trip-card')).toHaveTextContent(/Sinop/);
   });
+});
+
+it('offers to record an expense after the first sync failed', async () => {
+  await renderApp('/', { handlers: { 'GET /sync': () => createErrorResponse(503, 'service_unavailable') } });
+
+  expect(screen.getByText('Seus dados ainda não chegaram')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Novo lançamento' })).toBeOnTheScreen();
 });
 
 it('lists the latest five entries', async () => {

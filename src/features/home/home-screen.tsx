@@ -3,12 +3,13 @@ import { FirstLoad, useIsFirstLoad } from '@/components/first-load';
 import { SyncBanner } from '@/components/sync-banner';
 import { Screen } from '@/components/ui/screen';
 import { useUserSession } from '@/data/hooks/use-session';
+import { ActionRow } from './components/action-row';
 import { HomeContent } from './components/home-content';
 import { HomeHeader } from './components/home-header';
 import { MonthCard } from './components/month-card';
 import { useSetupSteps } from './use-setup-steps';
 
-const SKELETON_HEIGHTS = [172, 128, 208];
+const SKELETON_HEIGHTS = [172, 128];
 
 export function HomeScreen(): ReactElement {
   const { sync } = useUserSession();
@@ -19,7 +20,10 @@ export function HomeScreen(): ReactElement {
   return (
     <Screen header={<HomeHeader isNewAccount={isNewAccount} />} onRefresh={() => sync.syncNow()}>
       {isFirstLoad ? (
-        <FirstLoad heights={SKELETON_HEIGHTS} />
+        <>
+          <FirstLoad heights={SKELETON_HEIGHTS} />
+          <ActionRow />
+        </>
       ) : (
         <>
           <SyncBanner />

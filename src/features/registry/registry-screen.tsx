@@ -4,6 +4,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { FirstLoadGate } from '@/components/first-load';
 import { SyncBanner } from '@/components/sync-banner';
 import { ListCard } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
@@ -14,7 +15,6 @@ import { StackHeader } from '@/components/ui/screen-header';
 import { Text } from '@/components/ui/text';
 import { useRecords } from '@/data/hooks/use-records';
 import { useAccount } from '@/data/hooks/use-session';
-import { FirstLoadGate } from './components/first-load-gate';
 import { LicenceWarnings } from './components/licence-warnings';
 import { REGISTRY_SECTIONS, type RegistryType } from './registry-types';
 

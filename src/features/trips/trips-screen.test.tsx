@@ -1,4 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { createErrorResponse } from '@test/fake-api';
 import { buildActiveTrip, buildFinishedTrip, buildTrip } from '@test/record-builders';
 import { DRIVER_ACCOUNT, renderApp } from '@test/render-app';
 
@@ -21,6 +22,12 @@ it('says so when no trip has the chosen status', async () => {
   await userEvent.press(screen.getByRole('button', { name: 'Canceladas' }));
 
   expect(screen.getByText('Nenhuma viagem cancelada')).toBeOnTheScreen();
+});
+
+it.each(['/trips', '/trips/trip-1'])('offers a retry at %s after the first sync failed', async (url) => {
+  await renderApp(url, { handlers: { 'GET /sync': () => createErrorResponse(503, 'service_unavailable') } });
+
+  expect(screen.getByRole('button', { name: 'Tentar de novo' })).toBeOnTheScreen();
 });
 
 it('opens the form from the empty state', async () => {

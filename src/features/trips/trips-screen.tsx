@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { FirstLoad, useIsFirstLoad } from '@/components/first-load';
 import { SyncBanner } from '@/components/sync-banner';
 import { TripCard } from '@/components/trips/trip-card';
 import { Chip, ChipRow } from '@/components/ui/chip';
@@ -17,6 +18,8 @@ import { GUTTER } from '@/theme/layout';
 import { EmptyTripList, NoMatchingTrips } from './components/empty-trip-list';
 import { TripConflictBanner } from './components/trip-conflict-banner';
 import { listTrips, TRIP_FILTERS, type TripFilter } from './trip-list';
+
+const SKELETON_HEIGHTS = [150, 124, 124];
 
 function renderTrip({ item }: { item: Trip }): ReactElement {
   return (
@@ -33,6 +36,15 @@ export function TripsScreen(): ReactElement {
   const [filter, setFilter] = useState<TripFilter>('all');
   const trips = useMemo(() => listTrips(allTrips, filter), [allTrips, filter]);
   const hasTrips = allTrips.length > 0;
+  const isFirstLoad = useIsFirstLoad();
+
+  if (isFirstLoad) {
+    return (
+      <Screen header={<TabHeader title={t('common.tabs.trips')} />}>
+        <FirstLoad heights={SKELETON_HEIGHTS} />
+      </Screen>
+    );
+  }
 
   const header = (
     <>

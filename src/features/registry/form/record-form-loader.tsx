@@ -1,11 +1,11 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { type ComponentType, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FirstLoadGate } from '@/components/first-load';
 import { MissingRecordScreen } from '@/components/missing-record-screen';
 import { useRecord } from '@/data/hooks/use-records';
 import { useUserSession } from '@/data/hooks/use-session';
 import type { RecordsByType } from '@/domain/records';
-import { FirstLoadGate } from '../components/first-load-gate';
 import { getUpgradePath, type RegistryType } from '../registry-types';
 
 export interface RecordFormProps<Type extends RegistryType> {

@@ -5,6 +5,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { type ComponentType, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { FirstLoadGate } from '@/components/first-load';
 import { SyncBanner } from '@/components/sync-banner';
 import { ListCardSegment } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -16,7 +17,6 @@ import { SectionHeader } from '@/components/ui/section-header';
 import { useBottomInset } from '@/components/ui/use-screen-insets';
 import { useUserSession } from '@/data/hooks/use-session';
 import { GUTTER } from '@/theme/layout';
-import { FirstLoadGate } from '../components/first-load-gate';
 import { getUpgradePath, REGISTRY_SECTIONS, type RegistryRecord, type RegistryType } from '../registry-types';
 import { createListItems, type ListItem, matchesQuery } from './list-items';
 

@@ -1,33 +1,16 @@
 import { router } from 'expo-router';
 import Flag from 'lucide-react-native/icons/flag';
 import Search from 'lucide-react-native/icons/search';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/empty-state';
-import { SkeletonCards } from '@/components/ui/skeleton';
-import { useAccount, useUserSession } from '@/data/hooks/use-session';
-import { useSyncStatus } from '@/data/hooks/use-sync';
+import { useAccount } from '@/data/hooks/use-session';
 import type { TripStatus } from '@/domain/records';
 
-/** The phone has no trips: they are still loading, could not be loaded, or do not exist. */
 export function EmptyTripList(): ReactElement {
   const { t } = useTranslation();
-  const { sync } = useUserSession();
   const { user, ownerName } = useAccount();
-  const { lastSyncedAt, isOnline, errorCode } = useSyncStatus();
 
-  if (lastSyncedAt === null) {
-    if (isOnline && errorCode === null) return <SkeletonCards heights={[150, 124, 124]} />;
-    return (
-      <EmptyState
-        icon={WifiOff}
-        title={t('trips.list.loadFailed.title')}
-        message={t('trips.list.loadFailed.message')}
-        action={{ label: t('common.retry'), onPress: () => void sync.syncNow() }}
-      />
-    );
-  }
   if (user.role === 'driver') {
     return (
       <EmptyState
