@@ -19,6 +19,7 @@ import { PressableScale } from './ui/pressable-scale';
 import { Text } from './ui/text';
 import { useCategoryName } from './use-category-name';
 import { useDates } from './use-dates';
+import { useIsNarrowWindow } from './use-is-narrow-window';
 
 function ReceiptMark({ entryId }: { entryId: string }): ReactElement | null {
   const { t } = useTranslation();
@@ -49,6 +50,7 @@ export function EntryRow({
   const dayKey = getDayKey(entry.occurredAt, timeZone);
   const dateText =
     isUnderDayHeader || dayKey === todayKey ? formatTime(entry.occurredAt, timeZone) : formatRelativeDay(dayKey);
+  const variant = useIsNarrowWindow() ? 'secondary' : 'label';
   const description = entry.note || entry.placeName || (trip && formatRouteName(trip));
 
   return (
@@ -59,11 +61,12 @@ export function EntryRow({
     >
       <IconTile {...getCategoryAppearance(entry.categoryId)} />
       <View className="flex-1">
-        <View className="flex-row items-center gap-2">
-          <Text variant="label" numberOfLines={1} className="flex-1">
+        {/* The amount moves below a name that it would cut. */}
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text variant={variant} numberOfLines={1} className="max-w-full font-semibold">
             {getCategoryName(entry.categoryId)}
           </Text>
-          <MoneyText cents={getSignedAmountCents(entry)} meaning="flow" />
+          <MoneyText cents={getSignedAmountCents(entry)} meaning="flow" variant={variant} className="font-semibold" />
         </View>
         <View className="flex-row items-center gap-2">
           <Text variant="secondary" tone="muted" numberOfLines={1} className="flex-1">

@@ -1,5 +1,5 @@
 import { buildTruck } from '@test/record-builders';
-import { findVehicleByPlate, isValidPlate, normalizePlate } from './plates';
+import { findVehicleByPlate, isOldFormatPlate, isValidPlate, normalizePlate } from './plates';
 
 it.each([
   ['abc-1234', 'ABC1234'],
@@ -24,4 +24,12 @@ it.each([
 
 it('treats ABC1234 and ABC1D34 as two vehicles', () => {
   expect(findVehicleByPlate([buildTruck({ plate: 'ABC1234' })], 'ABC1D34')).toBeUndefined();
+});
+
+it.each([
+  ['ONX4817', true],
+  ['RTA4F21', false],
+  ['ONX4', false],
+])('tells whether %s has the old format', (plate, expectedResult) => {
+  expect(isOldFormatPlate(plate)).toBe(expectedResult);
 });

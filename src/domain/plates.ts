@@ -12,6 +12,11 @@ export function isValidPlate(text: string): boolean {
   return PLATE_PATTERN.test(normalizePlate(text));
 }
 
+/** True once the fifth character, the only one in which the two formats differ, is a digit. */
+export function isOldFormatPlate(plate: string): boolean {
+  return /\d/.test(plate.charAt(4));
+}
+
 function convertToMercosur(text: string): string {
   const plate = normalizePlate(text);
   return convertLicensePlateToMercosul(plate) || plate;

@@ -116,5 +116,5 @@ it('ignores params that are not valid', async () => {
 it('invites the first entry when there is none', async () => {
   await renderApp('/history');
 
-  expect(screen.getByRole('button', { name: 'Fazer o primeiro lançamento' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Fazer um lançamento' })).toBeOnTheScreen();
 });

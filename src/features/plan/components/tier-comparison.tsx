@@ -28,13 +28,13 @@ function FeatureRow({ feature, free }: FeatureRowProps): ReactElement {
       aria-label={t('plan.comparison.rowLabel', { feature: name, free: freeText, pro: proText })}
       className="min-h-10 flex-row items-center py-1.5"
     >
-      <Text variant="secondary" className="flex-1 font-medium">
+      <Text variant="secondary" className="flex-1 pr-1 font-medium">
         {name}
       </Text>
-      <View className="w-16 items-center">
+      <View className="mr-1.5 w-12 items-center">
         {isLimit ? <Text tone="muted">{freeText}</Text> : <Icon icon={free ? Check : Minus} color="muted" size={18} />}
       </View>
-      <View className="w-21 items-center">
+      <View className="w-20 items-center">
         {isLimit ? (
           <Text variant="secondary" tone="accent" numberOfLines={1} adjustsFontSizeToFit className="font-semibold">
             {proText}
@@ -53,15 +53,15 @@ export function TierComparison(): ReactElement {
   const { limits } = useAccount();
   return (
     <Card className="py-2 pr-2 pl-4">
-      <View className="absolute inset-y-2 right-2 w-21 rounded-tile bg-accent-tint" />
+      <View className="absolute inset-y-2 right-2 w-20 rounded-tile bg-accent-tint" />
       <View className="min-h-11 flex-row items-center">
         <Text role="heading" variant="label" className="flex-1">
           {t('plan.comparison.title')}
         </Text>
-        <Text variant="label" tone="muted" numberOfLines={1} adjustsFontSizeToFit className="w-16 text-center">
+        <Text variant="label" tone="muted" numberOfLines={1} adjustsFontSizeToFit className="mr-1.5 w-12 text-center">
           {t('plan.free')}
         </Text>
-        <Text variant="label" tone="accent" className="w-21 text-center">
+        <Text variant="label" tone="accent" className="w-20 text-center">
           {t('plan.pro')}
         </Text>
       </View>
