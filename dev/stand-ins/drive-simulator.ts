@@ -2,7 +2,9 @@ import { createStore } from 'zustand/vanilla';
 import type { UserSession } from '@/data/session/user-session';
 import { getRecordingTripId, readTrackFigures, recordFixes } from '@/data/tracking/track-recorder';
 import { getTrackingState } from '@/data/tracking/tracking-state';
-import { createRouteSegments, getPositionAtKm } from '@/domain/route-geometry';
+import { calculateDistanceKm, getKmPerLongitudeDegree, KM_PER_DEGREE } from '@/domain/geo-distance';
+import type { Coordinates } from '@/domain/records';
+import { createRouteSegments, getPositionAtKm, type RouteSegment } from '@/domain/route-geometry';
 import type { LocationFix } from '@/services/location';
 
 const TICK_INTERVAL_MS = 500;
@@ -21,6 +23,23 @@ export function stopDriveSimulation(): void {
   driveSimulationStore.setState(null, true);
 }
 
+/**
+ * A position beside the line that is `stepKm` away from the positions one step before and after `km`. The line is
+ * shorter than the route's km, an estimated one by a fifth, so fixes that all lay on it would count too few km.
+ */
+function getDetourPosition(segments: RouteSegment[], km: number, stepKm: number): Coordinates | null {
+  const from = getPositionAtKm(segments, km - stepKm);
+  const to = getPositionAtKm(segments, km + stepKm);
+  const chordKm = from && to ? calculateDistanceKm(from, to) : 0;
+  if (!from || !to || chordKm === 0 || km < stepKm) return getPositionAtKm(segments, km);
+  const offsetRatio = Math.sqrt(Math.max(stepKm ** 2 - (chordKm / 2) ** 2, 0)) / chordKm;
+  const longitudeScale = getKmPerLongitudeDegree(from.lat) / KM_PER_DEGREE;
+  return {
+    lat: (from.lat + to.lat) / 2 + (to.lng - from.lng) * longitudeScale * offsetRatio,
+    lng: (from.lng + to.lng) / 2 - ((to.lat - from.lat) / longitudeScale) * offsetRatio,
+  };
+}
+
 /** Drives the rest of the route, a whole one in a minute, by feeding fixes to the real recorder. */
 export function startDriveSimulation(session: UserSession, tripId: string): void {
   const trip = session.records.getRecord('trip', tripId);
@@ -34,8 +53,8 @@ export function startDriveSimulation(session: UserSession, tripId: string): void
   let timestampMs = Math.max(Date.now(), figures ? Date.parse(figures.lastSeenAt) : 0);
   let tickCount = 0;
 
-  function createNextFix(): LocationFix[] {
-    const position = getPositionAtKm(segments, km);
+  function createNextFix(_: unknown, fixIndex: number): LocationFix[] {
+    const position = fixIndex % 2 === 0 ? getDetourPosition(segments, km, stepKm) : getPositionAtKm(segments, km);
     km += stepKm;
     timestampMs += Math.round(stepKm * MS_PER_KM);
     return position ? [{ ...position, timestampMs, accuracyMeters: 5 }] : [];
