@@ -18,10 +18,10 @@ async function pullCommissions(owner: TestUser) {
 }
 
 test('closing R$ 330 on two offline phones books the commission once', async ({ page, createDevice }) => {
-  const { owner, driver } = await createSettlementFleet();
+  const { owner, settlementPath } = await createSettlementFleet();
   const phones = [page, await createDevice()];
   for (const phone of phones) {
-    await openApp(phone, owner, `/settlements/${driver.driverId}`);
+    await openApp(phone, owner, settlementPath);
     await expect(getDueAmount(phone)).toHaveText('R$ 330,00');
     await disconnectPhone(phone);
     await closeSettlement(phone);
@@ -35,8 +35,8 @@ test('closing R$ 330 on two offline phones books the commission once', async ({ 
 });
 
 test('reopening a settlement removes its commission', async ({ page }) => {
-  const { owner, driver } = await createSettlementFleet();
-  await openApp(page, owner, `/settlements/${driver.driverId}`);
+  const { owner, settlementPath } = await createSettlementFleet();
+  await openApp(page, owner, settlementPath);
   await closeSettlement(page);
   await expect.poll(() => pullCommissions(owner)).toHaveLength(1);
 

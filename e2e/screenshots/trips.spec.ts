@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { buildClient, buildEntry, buildPayment, buildTruck } from '../../test/record-builders';
+import { API_URL } from '../support/addresses';
 import { openApp } from '../support/fixtures';
 import { test } from '../support/screenshot-fixtures';
 import { createDriver, createOwner, logInDemoUser, pushRecords } from '../support/test-users';
@@ -15,6 +16,9 @@ test('demo trips', async ({ page, context, t, captureScreen }) => {
   await expect(page.getByTestId('trip-profit')).toBeVisible();
   await captureScreen('trips-detail');
   await captureScreen('trips-detail-full', { height: 2000 });
+  await page.getByRole('button', { name: t('trips.detail.enlargeMap') }).click();
+  await captureScreen('trips-map');
+  await page.getByRole('button', { name: t('common.close') }).click();
 
   await page.getByRole('button', { name: t('common.back') }).click();
   await page.getByRole('button', { name: t('trips.list.new') }).click();
@@ -117,4 +121,70 @@ test('extreme values', async ({ page, t, captureScreen }) => {
   await page.goto('/trips/trip-3');
   await page.getByRole('button', { name: t('trips.actions.start') }).click();
   await captureScreen('trips-start-refused');
+});
+
+test('finished trip', async ({ page, t, captureScreen }) => {
+  await openApp(page, await logInDemoUser('joao'), '/trips');
+  await page.getByRole('button', { name: t('trips.list.filters.finished'), exact: true }).click();
+  await page.getByTestId('trip-card').first().click();
+  await expect(page.getByTestId('trip-profit')).toBeVisible();
+  await captureScreen('trips-detail-finished');
+
+  await page.getByRole('button', { name: t('common.moreActions') }).click();
+  await page.getByRole('dialog').getByText(t('trips.actions.correctKm')).click();
+  await captureScreen('trips-correct-km');
+});
+
+test("a driver's trips", async ({ page, captureScreen }) => {
+  await openApp(page, await logInDemoUser('carlos'), '/trips');
+  await expect(page.getByTestId('trip-card').first()).toBeVisible();
+  await captureScreen('trips-list-driver');
+});
+
+test('a driver without trips', async ({ page, t, captureScreen }) => {
+  await openApp(page, await createDriver(await createOwner({ name: 'Marina Souza', pro: true })), '/trips');
+  await expect(page.getByText(t('trips.list.emptyForDriver.title'))).toBeVisible();
+  await captureScreen('trips-empty-driver');
+});
+
+test('trips offline', async ({ page, context, t, captureScreen }) => {
+  const owner = await createOwner();
+  const lifecycle = { status: 'active' as const, startedAt: getTimestampHoursAgo(5) };
+  await pushRecords(owner, {
+    truck: [buildTruck()],
+    trip: [buildRoutedTrip({ driverId: owner.driverId, ...lifecycle })],
+  });
+  await openApp(page, owner, '/trips');
+  await page.getByTestId('trip-card').click();
+  await context.setOffline(true);
+  await page.getByRole('button', { name: t('common.moreActions') }).click();
+  await page.getByRole('dialog').getByText(t('trips.actions.cancel')).click();
+  await page
+    .getByRole('dialog', { name: t('trips.cancel.title') })
+    .getByText(t('trips.actions.cancel'))
+    .click();
+  await captureScreen('trips-detail-cancelled-offline');
+
+  await page.getByRole('button', { name: t('common.back') }).click();
+  await captureScreen('trips-list-offline');
+});
+
+test('trips while the first sync is under way', async ({ page, t, captureScreen }) => {
+  await page.route(`${API_URL}/sync*`, () => {});
+  await openApp(page, await createOwner(), '/trips');
+  await expect(page.getByRole('progressbar', { name: t('common.loading') })).toBeVisible();
+  await captureScreen('trips-loading');
+});
+
+test('trips after the first sync failed', async ({ page, t, captureScreen }) => {
+  await page.route(`${API_URL}/sync*`, (route) => route.abort());
+  await openApp(page, await createOwner(), '/trips');
+  await expect(page.getByText(t('common.firstLoad.title'))).toBeVisible();
+  await captureScreen('trips-failed');
+});
+
+test('a trip that no longer exists', async ({ page, t, captureScreen }) => {
+  await openApp(page, await createOwner(), '/trips/deleted-trip');
+  await expect(page.getByText(t('common.missing.title'))).toBeVisible();
+  await captureScreen('trips-missing');
 });

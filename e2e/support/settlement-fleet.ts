@@ -1,8 +1,9 @@
 import { buildCashAdvance, buildEntry, buildFinishedTrip, buildTruck } from '../../test/record-builders';
 import { createDriver, createOwner, pushRecords, type TestUser } from './test-users';
+import { getTimestampHoursAgo } from './trip-records';
 
 /** R$ 10,000 of freight, R$ 3,000 of fuel, 9% net of fuel, R$ 200 paid by the driver and R$ 500 advanced, all today. */
-export async function createSettlementFleet(): Promise<{ owner: TestUser; driver: TestUser }> {
+export async function createSettlementFleet(): Promise<{ owner: TestUser; driver: TestUser; settlementPath: string }> {
   const owner = await createOwner({ pro: true });
   const driver = await createDriver(owner, { commissionBasisPoints: 900, commissionBase: 'net_of_fuel' });
   const { driverId } = driver;
@@ -23,5 +24,7 @@ export async function createSettlementFleet(): Promise<{ owner: TestUser; driver
     ],
     cashAdvance: [buildCashAdvance({ driverId, amountCents: 50_000, paidAt: now })],
   });
-  return { owner, driver };
+  // A period that holds the records even if the month ends in mid-test.
+  const [startDate, endDate] = [24, -24].map((hourCount) => getTimestampHoursAgo(hourCount).slice(0, 10));
+  return { owner, driver, settlementPath: `/settlements/${driverId}?startDate=${startDate}&endDate=${endDate}` };
 }
