@@ -16,7 +16,7 @@ export function buildCsvOptions(language: Language, overrides: Partial<CsvOption
       plate: 'plate',
       client: 'client',
       driver: 'driver',
-      place: 'place',
+      placeName: 'place',
       liters: 'liters',
       note: 'note',
     },

@@ -4,7 +4,7 @@ import { buildClient, buildEntry, buildFinishedTrip, buildTruck } from '../../te
 import { openApp, test } from '../support/fixtures';
 import { createOwner, pushRecords } from '../support/test-users';
 
-const YEAR = new Date().getFullYear() - 2;
+const YEAR = 2025;
 
 /** Opens the report of a January in the past, so that the flows give the same figures on any date. */
 async function openJanuaryReport(page: Page, { pro = false } = {}) {
@@ -22,7 +22,13 @@ async function openJanuaryReport(page: Page, { pro = false } = {}) {
   });
   await openApp(page, owner, '/reports');
   await page.getByRole('button', { name: 'Período:' }).click();
-  while (!(await page.getByRole('dialog').getByText(String(YEAR)).isVisible())) {
+  const currentYear = Number(
+    await page
+      .getByRole('dialog')
+      .getByText(/^\d{4}$/)
+      .innerText(),
+  );
+  for (let year = currentYear; year > YEAR; year--) {
     await page.getByRole('button', { name: 'Ano anterior' }).click();
   }
   await page.getByRole('button', { name: `janeiro ${YEAR}`, exact: true }).click();

@@ -15,7 +15,7 @@ const COLUMNS = [
   'plate',
   'client',
   'driver',
-  'place',
+  'placeName',
   'liters',
   'note',
 ] as const;
@@ -55,7 +55,7 @@ export function createEntriesCsv(entries: readonly Entry[], options: CsvOptions)
       plate: escapeFormula(names.plate),
       client: escapeFormula(names.client),
       driver: escapeFormula(names.driver),
-      place: escapeFormula(entry.placeName),
+      placeName: escapeFormula(entry.placeName),
       liters: formatDecimalInput(entry.liters, language),
       note: escapeFormula(entry.note),
     };

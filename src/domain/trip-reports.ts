@@ -17,7 +17,7 @@ export interface TripGroupTotals extends Totals {
 }
 
 export interface BreakdownRow extends TripGroupTotals {
-  /** The truck's, client's or driver's id, or the route's two names; null for the trips without a client. */
+  /** The truck's or client's id, or the route's two names; null for the trips without a client. */
   key: string | null;
 }
 
@@ -29,7 +29,6 @@ const GROUP_KEY_GETTERS = {
   route: (trip: Trip) => `${trip.originName} → ${trip.destName}`,
   truck: (trip: Trip) => trip.truckId,
   client: (trip: Trip) => trip.clientId,
-  driver: (trip: Trip) => trip.driverId,
 };
 
 export type BreakdownDimension = keyof typeof GROUP_KEY_GETTERS;
@@ -83,16 +82,7 @@ export function calculateBreakdown(results: readonly TripResult[], dimension: Br
     .sort((a, b) => b.profitCents - a.profitCents);
 }
 
-/** The same trips and figures as the driver's row in the period's report. */
-export function calculateDriverPerformance(
-  driverId: string,
-  trips: readonly Trip[],
-  entries: readonly Entry[],
-  period: Period,
-): DriverPerformance {
-  const driverTrips = listReportTrips(trips, period).filter((trip) => trip.driverId === driverId);
-  return {
-    ...sumTripResults(calculateTripResults(driverTrips, entries)),
-    completedTripCount: driverTrips.filter((trip) => trip.status === 'finished').length,
-  };
+export function calculateDriverPerformance(driverId: string, results: readonly TripResult[]): DriverPerformance {
+  const totals = sumTripResults(results.filter(({ trip }) => trip.driverId === driverId));
+  return { ...totals, completedTripCount: totals.trips.filter(({ status }) => status === 'finished').length };
 }

@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type TextInput, View } from 'react-native';
+import { View } from 'react-native';
 import * as z from 'zod/mini';
 import { LIMITS } from '@/api/generated/limits';
 import { EmailField, PasswordField } from '@/components/account/credential-fields';
@@ -13,6 +13,7 @@ import {
 import { RequestErrorBanner } from '@/components/account/request-error-banner';
 import { useRequest } from '@/components/account/use-request';
 import { useAppForm, useFormBehavior, useSchemaContext } from '@/components/form/use-app-form';
+import { useNextInput } from '@/components/form/use-next-input';
 import { Button } from '@/components/ui/button';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { useSessionController } from '@/data/hooks/use-session';
@@ -29,7 +30,7 @@ export function SignInScreen(): ReactElement {
   const { email: initialEmail = '', invite } = useLocalSearchParams<AuthParams>();
   const controller = useSessionController();
   const context = useSchemaContext();
-  const passwordRef = useRef<TextInput>(null);
+  const [passwordRef, focusPasswordProps] = useNextInput();
   const [method, setMethod] = useState<SignInMethod>('password');
   const usesPassword = method === 'password';
 
@@ -95,9 +96,7 @@ export function SignInScreen(): ReactElement {
         {() => (
           <EmailField
             hint={hints[method]}
-            enterKeyHint={usesPassword ? 'next' : 'send'}
-            submitBehavior="submit"
-            onSubmitEditing={usesPassword ? () => passwordRef.current?.focus() : submitForm}
+            {...(usesPassword ? focusPasswordProps : { enterKeyHint: 'send', onSubmitEditing: submitForm })}
           />
         )}
       </form.AppField>

@@ -1,7 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
 import * as z from 'zod/mini';
 import { EmailField, NameField, PasswordField } from '@/components/account/credential-fields';
 import { createEmailSchema, createNewPasswordSchema, normalizeEmail } from '@/components/account/credential-schemas';
@@ -9,6 +8,7 @@ import { RequestErrorBanner } from '@/components/account/request-error-banner';
 import { useRequest } from '@/components/account/use-request';
 import { createTextSchema } from '@/components/form/field-schemas';
 import { useAppForm, useFormBehavior, useSchemaContext } from '@/components/form/use-app-form';
+import { useNextInput } from '@/components/form/use-next-input';
 import { Button } from '@/components/ui/button';
 import { useSessionController } from '@/data/hooks/use-session';
 import { getDeviceTimeZone } from '@/i18n/device-time-zone';
@@ -21,8 +21,8 @@ export function SignUpScreen(): ReactElement {
   const hasInvite = invite === 'true';
   const request = useRequest(useSessionController().signUp);
   const context = useSchemaContext();
-  const emailRef = useRef<TextInput>(null);
-  const passwordRef = useRef<TextInput>(null);
+  const [emailRef, focusEmailProps] = useNextInput();
+  const [passwordRef, focusPasswordProps] = useNextInput();
 
   const form = useAppForm({
     ...useFormBehavior(),
@@ -58,21 +58,8 @@ export function SignUpScreen(): ReactElement {
         </>
       }
     >
-      <form.AppField name="name">
-        {() => (
-          <NameField enterKeyHint="next" submitBehavior="submit" onSubmitEditing={() => emailRef.current?.focus()} />
-        )}
-      </form.AppField>
-      <form.AppField name="email">
-        {() => (
-          <EmailField
-            ref={emailRef}
-            enterKeyHint="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => passwordRef.current?.focus()}
-          />
-        )}
-      </form.AppField>
+      <form.AppField name="name">{() => <NameField {...focusEmailProps} />}</form.AppField>
+      <form.AppField name="email">{() => <EmailField ref={emailRef} {...focusPasswordProps} />}</form.AppField>
       <form.AppField name="password">
         {() => <PasswordField ref={passwordRef} isNew onSubmitEditing={submitForm} />}
       </form.AppField>

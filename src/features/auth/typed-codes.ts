@@ -1,7 +1,7 @@
 import { LIMITS } from '@/api/generated/limits';
+import { formatInviteCode, INVITE_GROUP_LENGTH } from '@/domain/invite-codes';
 
 const SIGN_IN_CODE_PATTERN = /\b\d{3}[ -]?\d{3}\b/;
-const INVITE_GROUP_LENGTH = LIMITS.inviteCodeLength / 2;
 /** The server's alphabet, which omits 0, O, 1, I and L. */
 const INVITE_GROUP = `[2-9A-HJKMNP-Z]{${INVITE_GROUP_LENGTH}}`;
 /** In order of certainty: two words in capitals, such as a name, can also match the second. */
@@ -26,8 +26,6 @@ export function extractInviteCode(text: string): string {
     .slice(0, LIMITS.inviteCodeLength);
 }
 
-/** "ABCDE-FGHJK". The hyphen appears with the sixth character, so that Backspace can remove it. */
 export function formatTypedInviteCode(text: string): string {
-  const code = extractInviteCode(text);
-  return [code.slice(0, INVITE_GROUP_LENGTH), code.slice(INVITE_GROUP_LENGTH)].filter(Boolean).join('-');
+  return formatInviteCode(extractInviteCode(text));
 }

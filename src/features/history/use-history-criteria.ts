@@ -1,5 +1,6 @@
 import { useRoute } from 'expo-router';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
+import { parsePeriodParams } from '@/components/periods/period-params';
 import { useDates } from '@/components/use-dates';
 import type { EntryFilters } from '@/domain/history';
 import { parseHistoryParams } from './history-params';
@@ -20,12 +21,17 @@ export function useHistoryCriteria(): HistoryCriteria {
   const { params } = useRoute();
   const [appliedParams, setAppliedParams] = useState<object>();
   const [query, setQuery] = useState('');
-  const [filters, setFilters] = useState<EntryFilters>({});
+  const [chosenFilters, setFilters] = useState<EntryFilters>({});
 
   if (params && params !== appliedParams) {
     setAppliedParams(params);
     setQuery('');
     setFilters(parseHistoryParams(params, timeZone));
   }
+  // The tab stays mounted while Settings changes the time zone, which moves the period's first and last instant.
+  const filters = useMemo(
+    () => ({ ...chosenFilters, period: parsePeriodParams(chosenFilters.period, timeZone) }),
+    [chosenFilters, timeZone],
+  );
   return { query, setQuery, filters, setFilters };
 }

@@ -13,6 +13,7 @@ import { StatTile, StatTileRow } from '@/components/ui/stat-tile';
 import { useBottomInset } from '@/components/ui/use-screen-insets';
 import { useDates } from '@/components/use-dates';
 import { useAccount } from '@/data/hooks/use-session';
+import { useTripResults } from '@/data/hooks/use-trip-results';
 import { formatCostPerKm, formatMoney } from '@/domain/money';
 import { formatKm } from '@/domain/numbers';
 import { createMonthPeriod } from '@/domain/periods';
@@ -26,7 +27,6 @@ import { NoReportTrips } from './components/no-report-trips';
 import { TripTotalsCard } from './components/trip-totals-card';
 import { parseTripGroup } from './report-trips-route';
 import { useGroupName } from './use-group-name';
-import { useTripResults } from './use-trip-results';
 
 const SKELETON_HEIGHTS = [260, 124, 124];
 

@@ -1,16 +1,16 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FirstLoad, useIsFirstLoad } from '@/components/first-load';
 import { PeriodPicker } from '@/components/period-picker';
+import { useChosenPeriod } from '@/components/periods/use-chosen-period';
 import { SyncBanner } from '@/components/sync-banner';
 import { Screen } from '@/components/ui/screen';
 import { TabHeader } from '@/components/ui/screen-header';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Text } from '@/components/ui/text';
-import { useDates } from '@/components/use-dates';
+import { useIsNarrowWindow } from '@/components/use-is-narrow-window';
 import { useAccount } from '@/data/hooks/use-session';
-import { createMonthPeriod, type Period } from '@/domain/periods';
 import { BreakdownList } from './components/breakdown-list';
 import { ExportButton } from './components/export-button';
 import { LockedBreakdown } from './components/locked-breakdown';
@@ -22,16 +22,11 @@ const SKELETON_HEIGHTS = [380, 220];
 
 export function ReportsScreen(): ReactElement {
   const { t } = useTranslation();
-  const { timeZone, todayKey } = useDates();
   const { pro } = useAccount().entitlement;
+  const isNarrow = useIsNarrowWindow();
   const isFirstLoad = useIsFirstLoad();
   const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('summary');
-  // Until the user chooses, the report follows the current month, also across the turn of a month.
-  const [chosenPeriod, setPeriod] = useState<Period | null>(null);
-  const period = useMemo(
-    () => chosenPeriod ?? createMonthPeriod(todayKey.slice(0, 7), timeZone),
-    [chosenPeriod, todayKey, timeZone],
-  );
+  const [period, setPeriod] = useChosenPeriod();
 
   if (isFirstLoad) {
     return (
@@ -45,7 +40,7 @@ export function ReportsScreen(): ReactElement {
     <>
       {/* The controls move below the title when a long period leaves it no room. */}
       <View className="flex-row flex-wrap items-center gap-x-1 gap-y-2">
-        <Text role="heading" variant="title" className="grow">
+        <Text role="heading" variant={isNarrow ? 'subtitle' : 'title'} className="grow font-bold">
           {t('common.tabs.reports')}
         </Text>
         <View className="flex-row gap-1.5">

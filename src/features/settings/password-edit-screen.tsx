@@ -1,12 +1,12 @@
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
 import * as z from 'zod/mini';
 import { hasApiErrorCode } from '@/api/api-error';
 import { PasswordField } from '@/components/account/credential-fields';
 import { createCurrentPasswordSchema, createNewPasswordSchema } from '@/components/account/credential-schemas';
 import { useRequest } from '@/components/account/use-request';
 import { useAppForm, useFormBehavior, useSchemaContext } from '@/components/form/use-app-form';
+import { useNextInput } from '@/components/form/use-next-input';
 import { Text } from '@/components/ui/text';
 import { useAccount, useSessionController } from '@/data/hooks/use-session';
 import { AccountFormScreen } from './components/account-form-screen';
@@ -16,7 +16,7 @@ export function PasswordEditScreen(): ReactElement {
   const context = useSchemaContext();
   // Fixed at opening, so that the form does not gain a field while it closes.
   const [hasPassword] = useState(useAccount().user.hasPassword);
-  const newPasswordRef = useRef<TextInput>(null);
+  const [newPasswordRef, focusNewPasswordProps] = useNextInput();
   const request = useRequest(useSessionController().updateAccount);
   const form = useAppForm({
     ...useFormBehavior(),
@@ -46,9 +46,7 @@ export function PasswordEditScreen(): ReactElement {
             <PasswordField
               label={t('settings.password.current')}
               hint={t('settings.password.forgotHint')}
-              enterKeyHint="next"
-              submitBehavior="submit"
-              onSubmitEditing={() => newPasswordRef.current?.focus()}
+              {...focusNewPasswordProps}
             />
           )}
         </form.AppField>

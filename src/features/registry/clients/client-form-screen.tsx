@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppForm, useFormBehavior, useSchemaContext } from '@/components/form/use-app-form';
+import { useNextInput } from '@/components/form/use-next-input';
 import { formatTaxId } from '@/domain/tax-ids';
 import { RecordFormFrame } from '../form/record-form-frame';
 import { EditRecordLoader, NewRecordLoader, type RecordFormProps } from '../form/record-form-loader';
-import { useNextInput } from '../form/use-next-input';
 import { maskPhoneNumber } from '../input-masks';
 import { createClientSchema, createClientValues, parseClientValues } from './client-values';
 

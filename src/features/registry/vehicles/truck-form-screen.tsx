@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppForm, useFormBehavior, useSchemaContext } from '@/components/form/use-app-form';
+import { useNextInput } from '@/components/form/use-next-input';
 import { useDates } from '@/components/use-dates';
 import { useRecords } from '@/data/hooks/use-records';
 import { RecordFormFrame } from '../form/record-form-frame';
 import { EditRecordLoader, NewRecordLoader, type RecordFormProps } from '../form/record-form-loader';
-import { useNextInput } from '../form/use-next-input';
 import { createDigitMask } from '../input-masks';
 import { FuelEconomyCard } from './fuel-economy-card';
 import { PlateField } from './plate-field';

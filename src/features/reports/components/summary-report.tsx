@@ -12,6 +12,7 @@ import { PressableScale } from '@/components/ui/pressable-scale';
 import { StatTile, StatTileRow } from '@/components/ui/stat-tile';
 import { Text } from '@/components/ui/text';
 import { useAllEntries } from '@/data/hooks/use-entries';
+import { useTripResults } from '@/data/hooks/use-trip-results';
 import { formatMonthName } from '@/domain/date-format';
 import { formatCostPerKm, formatMoney } from '@/domain/money';
 import { formatKm } from '@/domain/numbers';
@@ -20,7 +21,6 @@ import { calculateReportSummary, type ReportSummary } from '@/domain/report-summ
 import { sumTripResults } from '@/domain/trip-reports';
 import { useLanguage } from '@/i18n/use-language';
 import { openReportTrips } from '../report-trips-route';
-import { useTripResults } from '../use-trip-results';
 import { CategoryCard } from './category-card';
 import { MonthChart } from './month-chart';
 

@@ -2,11 +2,11 @@ import { useStore } from '@tanstack/react-form';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppForm, useFormBehavior, useSchemaContext } from '@/components/form/use-app-form';
+import { useNextInput } from '@/components/form/use-next-input';
 import { SectionHeader } from '@/components/ui/section-header';
 import { useAccount } from '@/data/hooks/use-session';
 import { RecordFormFrame } from '../../form/record-form-frame';
 import { EditRecordLoader, NewRecordLoader, type RecordFormProps } from '../../form/record-form-loader';
-import { useNextInput } from '../../form/use-next-input';
 import { CommissionBaseField } from './commission-base-field';
 import {
   createDriverSchema,

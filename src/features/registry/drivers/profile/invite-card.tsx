@@ -6,7 +6,6 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ResponseBody } from '@/api/api-client';
-import { LIMITS } from '@/api/generated/limits';
 import { RequestErrorBanner } from '@/components/account/request-error-banner';
 import { useRequest } from '@/components/account/use-request';
 import { Banner } from '@/components/ui/banner';
@@ -18,6 +17,7 @@ import { useDates } from '@/components/use-dates';
 import { useShareText } from '@/components/use-share-text';
 import { useAccount, useUserSession } from '@/data/hooks/use-session';
 import { formatDay, formatTime } from '@/domain/date-format';
+import { formatInviteCode } from '@/domain/invite-codes';
 import type { Driver } from '@/domain/records';
 import { getDayKey } from '@/domain/time-zone';
 import { useLanguage } from '@/i18n/use-language';
@@ -25,15 +25,13 @@ import { useDriverAccess } from '../use-driver-access';
 
 type Invite = ResponseBody<'regenerateInvite'>;
 
-const GROUP_LENGTH = LIMITS.inviteCodeLength / 2;
-
 function OpenInvite({ inviteCode, inviteExpiresAt }: Invite): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const { timeZone } = useDates();
   const owner = useAccount().user.name;
   const shareText = useShareText();
-  const code = `${inviteCode.slice(0, GROUP_LENGTH)}-${inviteCode.slice(GROUP_LENGTH)}`;
+  const code = formatInviteCode(inviteCode);
   const date = `${formatDay(getDayKey(inviteExpiresAt, timeZone), language)}, ${formatTime(inviteExpiresAt, timeZone)}`;
 
   return (

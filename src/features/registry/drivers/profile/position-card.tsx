@@ -11,7 +11,7 @@ import { useDates } from '@/components/use-dates';
 import { useNow } from '@/components/use-now';
 import { useCities } from '@/data/hooks/use-cities';
 import { formatAge } from '@/domain/date-format';
-import { createPositionPlace } from '@/domain/places';
+import { createNamedPosition } from '@/domain/places';
 import type { Coordinates, Driver } from '@/domain/records';
 import { useLanguage } from '@/i18n/use-language';
 
@@ -20,18 +20,21 @@ function KnownPosition({ lat, lng, seenAt }: Coordinates & { seenAt: string }): 
   const language = useLanguage();
   const { formatDateTime } = useDates();
   const { cities } = useCities();
-  const place = useMemo(() => createPositionPlace(cities, { lat, lng }), [cities, lat, lng]);
+  const namedPosition = useMemo(() => createNamedPosition(cities, { lat, lng }), [cities, lat, lng]);
   const age = useNow((now) => formatAge(seenAt, now, language) ?? t('registry.profile.justNow'));
 
   return (
     <Card className="overflow-hidden p-0">
       <View className="h-48">
-        <ThemedMap accessibilityLabel={`${t('registry.profile.position')}: ${place.name}`} truckPosition={place} />
+        <ThemedMap
+          accessibilityLabel={`${t('registry.profile.position')}: ${namedPosition.name}`}
+          truckPosition={namedPosition}
+        />
       </View>
       <View className="px-4 py-1">
         <ListRow
           leading={<IconTile icon={MapPin} />}
-          title={place.name}
+          title={namedPosition.name}
           subtitle={`${formatDateTime(seenAt)} · ${age}`}
         />
       </View>

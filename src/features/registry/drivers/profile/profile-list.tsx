@@ -1,19 +1,17 @@
 import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PeriodPicker } from '@/components/period-picker';
+import { useChosenPeriod } from '@/components/periods/use-chosen-period';
 import { TripCard } from '@/components/trips/trip-card';
 import { Card } from '@/components/ui/card';
 import { SectionHeader } from '@/components/ui/section-header';
 import { Text } from '@/components/ui/text';
 import { useBottomInset } from '@/components/ui/use-screen-insets';
-import { useDates } from '@/components/use-dates';
-import { useAllEntries } from '@/data/hooks/use-entries';
-import { useRecords } from '@/data/hooks/use-records';
-import { createMonthPeriod } from '@/domain/periods';
+import { useTripResults } from '@/data/hooks/use-trip-results';
 import type { Driver, Trip } from '@/domain/records';
-import { compareStrings } from '@/domain/text-folding';
+import { compareTrips } from '@/domain/trip-order';
 import { calculateDriverPerformance } from '@/domain/trip-reports';
 import { GUTTER } from '@/theme/layout';
 import { PerformanceCard } from './performance-card';
@@ -30,16 +28,10 @@ function renderTrip({ item }: { item: Trip }): ReactElement {
 /** The paid profile, below `children`: a period's figures, the last position, and the period's trips. */
 export function ProfileList({ driver, children }: { driver: Driver; children: ReactNode }): ReactElement {
   const { t } = useTranslation();
-  const { timeZone, todayKey } = useDates();
   const paddingBottom = GUTTER + useBottomInset();
-  const trips = useRecords('trip');
-  const entries = useAllEntries();
-  const [period, setPeriod] = useState(() => createMonthPeriod(todayKey.slice(0, 7), timeZone));
-  const performance = useMemo(
-    () => calculateDriverPerformance(driver.id, trips, entries, period),
-    [driver.id, trips, entries, period],
-  );
-  const newestTrips = [...performance.trips].sort((a, b) => compareStrings(b.startedAt ?? '', a.startedAt ?? ''));
+  const [period, setPeriod] = useChosenPeriod();
+  const performance = calculateDriverPerformance(driver.id, useTripResults(period));
+  const newestTrips = [...performance.trips].sort(compareTrips);
 
   const header = (
     <View className="gap-3 pb-3">
