@@ -2,17 +2,22 @@ import { type ChildProcess, spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { rm } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { DEFAULT_DATABASE_URL, replaceDatabaseName, runMaintenanceQuery } from '../../server/dev/database';
 
 const SERVER_DIRECTORY = path.resolve(__dirname, '../../server');
+const ENV_FILE_PATH = path.join(SERVER_DIRECTORY, '.env');
+
+// DATABASE_URL may be set there; a blank value counts as unset.
+if (existsSync(ENV_FILE_PATH)) process.loadEnvFile(ENV_FILE_PATH);
 
 /** The server's dev entry in a child process, on a free port and a database of its own. */
 export class DevServer {
   url = '';
   private readonly databaseName = `trecho_sync_${randomUUID().replaceAll('-', '')}`;
-  readonly databaseUrl = replaceDatabaseName(process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL, this.databaseName);
+  readonly databaseUrl = replaceDatabaseName(process.env.DATABASE_URL || DEFAULT_DATABASE_URL, this.databaseName);
   /** The dev entry's media store. */
   readonly mediaDirectory = path.join(SERVER_DIRECTORY, '.data/media', this.databaseName);
   private child: ChildProcess | undefined;
@@ -62,7 +67,7 @@ export class DevServer {
   private spawnScript(scriptPath: string, variables: Record<string, string> = {}): ChildProcess {
     return spawn(process.execPath, ['--import', 'tsx', scriptPath], {
       cwd: SERVER_DIRECTORY,
-      env: { ...process.env, ROUTING_URL: '', ...variables, DATABASE_URL: this.databaseUrl },
+      env: { ...process.env, ROUTING_URL: '', TRANSCRIPTION_URL: '', ...variables, DATABASE_URL: this.databaseUrl },
       stdio: ['ignore', 'pipe', 'inherit'],
     });
   }
