@@ -152,9 +152,9 @@ test('rejected', async ({ page, t, captureScreen }) => {
 });
 
 test('first load', async ({ page, t, captureScreen }) => {
-  await page.route(`${API_URL}/**`, (route) => route.abort());
+  await page.route(`${API_URL}/**`, () => {});
   await openApp(page, await createOwner(), '/entries/new');
-  await expect(page.getByRole('button', { name: t('common.retry') })).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: t('common.loading') })).toBeVisible();
   await captureScreen('entries-first-load');
 });
 

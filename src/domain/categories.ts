@@ -16,6 +16,11 @@ export const BUILT_IN_CATEGORY_IDS = [
 
 export type BuiltInCategoryId = (typeof BUILT_IN_CATEGORY_IDS)[number];
 
+const SIGN_UP_CATEGORY_IDS: Record<EntryKind, BuiltInCategoryId[]> = {
+  expense: ['fuel', 'toll', 'maintenance', 'food', 'lodging', 'other'],
+  revenue: ['freight', 'other-revenue'],
+};
+
 export function isBuiltInCategoryId(categoryId: string): categoryId is BuiltInCategoryId {
   return BUILT_IN_CATEGORY_IDS.some((id) => id === categoryId);
 }
@@ -34,4 +39,10 @@ export function listSelectableCategories(categories: readonly Category[], kind: 
   return sortCategories(
     categories.filter((category) => category.kind === kind && !category.archived && category.id !== 'commission'),
   );
+}
+
+/** Before the phone has pulled any category, the ones that every account has. */
+export function listSelectableCategoryIds(categories: readonly Category[], kind: EntryKind): string[] {
+  if (categories.length === 0) return SIGN_UP_CATEGORY_IDS[kind];
+  return listSelectableCategories(categories, kind).map(({ id }) => id);
 }

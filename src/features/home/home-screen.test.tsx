@@ -1,5 +1,5 @@
 import { screen } from 'expo-router/testing-library';
-import { openRoute, pressControl } from '@test/user-actions';
+import { openRoute, pressControl, typeText } from '@test/user-actions';
 import { createErrorResponse } from '@test/fake-api';
 import {
   buildActiveTrip,
@@ -105,11 +105,16 @@ describe('trips', () => {
   });
 });
 
-it('offers to record an expense after the first sync failed', async () => {
-  await renderApp('/', { handlers: { 'GET /sync': () => createErrorResponse(503, 'service_unavailable') } });
+it('saves an expense after the first sync failed', async () => {
+  const handlers = { 'GET /sync': () => createErrorResponse(503, 'service_unavailable') };
+  const { getSession } = await renderApp('/', { handlers });
+  await pressControl('Novo lançamento');
+  await typeText('Valor', '58,80');
+  await pressControl('Pedágio', 'radio');
 
-  expect(screen.getByText('Seus dados ainda não chegaram')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Novo lançamento' })).toBeOnTheScreen();
+  await pressControl('Salvar');
+
+  expect(getSession().records.listEntries()).toMatchObject([{ categoryId: 'toll', amountCents: 5880 }]);
 });
 
 it('lists the latest five entries', async () => {

@@ -12,7 +12,7 @@ import { PressableScale } from '@/components/ui/pressable-scale';
 import { Text } from '@/components/ui/text';
 import { useCategoryName } from '@/components/use-category-name';
 import { useRecords } from '@/data/hooks/use-records';
-import { listSelectableCategories } from '@/domain/categories';
+import { listSelectableCategoryIds } from '@/domain/categories';
 import type { EntryKind } from '@/domain/records';
 import type { ColorToken } from '@/theme/use-theme-colors';
 
@@ -70,7 +70,7 @@ export function CategoryGrid({ kind, value, onChange }: CategoryGridProps): Reac
   const { t } = useTranslation();
   const getCategoryName = useCategoryName();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const selectableIds = listSelectableCategories(useRecords('category'), kind).map(({ id }) => id);
+  const selectableIds = listSelectableCategoryIds(useRecords('category'), kind);
   // An entry keeps a category that has since been archived.
   const categoryIds = [...new Set([...selectableIds, value])];
   const tileIds = listTileIds(categoryIds, value);
