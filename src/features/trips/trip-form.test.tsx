@@ -227,6 +227,15 @@ describe('an edit', () => {
     expect(screen).toHavePathname('/trips');
   });
 
+  it('deletes a trip without asking about the unsaved changes', async () => {
+    await renderForm('/trips/trip-1/edit', { trip: [buildTrip(ROUTE)] });
+    await typeText('Valor do frete', '6000');
+
+    await pressControl('Excluir viagem');
+
+    expect(screen).toHavePathname('/trips');
+  });
+
   it('offers no delete for a trip with entries', async () => {
     await renderForm('/trips/trip-1/edit', { trip: [buildTrip(ROUTE)], entry: [buildEntry({ tripId: 'trip-1' })] });
 

@@ -27,10 +27,11 @@ export function TripHeading({ trip }: { trip: Trip }): ReactElement {
   const datesText = useTripDatesText(trip);
   const lastSeenAt = trip.status === 'active' ? trip.lastSeenAt : null;
   const age = useNow((now) => (lastSeenAt && formatAge(lastSeenAt, now, language)) ?? t('trips.detail.justNow'));
+  const timeText = lastSeenAt === null ? datesText : t('trips.detail.positionAge', { age });
   const parts = [
     truck?.plate,
     trip.status === 'planned' ? null : formatTripDistance(t, trip, language),
-    lastSeenAt === null ? datesText : t('trips.detail.positionAge', { age }),
+    timeText && preventLineBreaks(timeText),
   ];
 
   return (
@@ -41,7 +42,7 @@ export function TripHeading({ trip }: { trip: Trip }): ReactElement {
       </View>
       <View className="flex-row items-start gap-2">
         <Text testID="trip-subtitle" variant="secondary" tone="muted" className="flex-1">
-          {parts.flatMap((part) => (part ? preventLineBreaks(part) : [])).join(' · ')}
+          {parts.filter(Boolean).join(' · ')}
         </Text>
         <SyncMark record={trip} />
       </View>

@@ -77,7 +77,7 @@ export function TripForm({ trip }: { trip?: Trip }): ReactElement {
   }
 
   const deleteButton = trip && deleteTrip && (
-    <IconButton icon={Trash} color="negative" label={t('trips.actions.delete')} onPress={deleteTrip} />
+    <IconButton icon={Trash} color="negative" label={t('trips.actions.delete')} onPress={() => leaveForm(deleteTrip)} />
   );
 
   return (
