@@ -3,8 +3,8 @@ import { createMonthPeriod } from './periods';
 import {
   calculateBreakdown,
   calculateDriverPerformance,
-  calculateTripResults,
   listReportTrips,
+  sumEntriesByTrip,
   sumTripResults,
 } from './trip-reports';
 
@@ -20,6 +20,13 @@ const entries = [
   buildEntry({ amountCents: 999 }),
 ];
 
+function calculateResults(reportTrips) {
+  return sumEntriesByTrip(
+    reportTrips,
+    reportTrips.map(({ id }) => entries.filter(({ tripId }) => tripId === id)),
+  );
+}
+
 it.each([
   ['cancelled', buildActiveTrip({ status: 'cancelled' })],
   ['planned', buildTrip()],
@@ -29,7 +36,7 @@ it.each([
 });
 
 it("divides the trips' whole expenses by their summed km", () => {
-  expect(sumTripResults(calculateTripResults(trips, entries)).costPerKmCents).toBe(240);
+  expect(sumTripResults(calculateResults(trips)).costPerKmCents).toBe(240);
 });
 
 it.each([
@@ -37,13 +44,13 @@ it.each([
   ['truck', { 'truck-2': 40_000, 'truck-1': -180_000 }],
   ['client', { null: 40_000, 'client-1': -180_000 }],
 ])('breaks profit down by %s, most profitable first', (dimension, expectedProfits) => {
-  const rows = calculateBreakdown(calculateTripResults(trips, entries), dimension);
+  const rows = calculateBreakdown(calculateResults(trips), dimension);
   expect(rows.map(({ key, profitCents }) => [String(key), profitCents])).toEqual(Object.entries(expectedProfits));
 });
 
 it("measures a driver's performance on their own trips", () => {
   const fleetTrips = [...trips, buildFinishedTrip({ id: 'other', driverId: 'driver-2', drivenKm: 50 })];
-  expect(calculateDriverPerformance('driver-1', calculateTripResults(fleetTrips, entries))).toMatchObject({
+  expect(calculateDriverPerformance('driver-1', calculateResults(fleetTrips))).toMatchObject({
     completedTripCount: 1,
     km: 1000,
     costPerKmCents: 240,

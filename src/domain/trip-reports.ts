@@ -33,20 +33,7 @@ const GROUP_KEY_GETTERS = {
 
 export type BreakdownDimension = keyof typeof GROUP_KEY_GETTERS;
 
-/** The whole revenue and expenses of each trip, whatever their dates, in one pass over `entries`. */
-export function calculateTripResults(trips: readonly Trip[], entries: readonly Entry[]): TripResult[] {
-  const results = trips.map((trip) => ({ trip, revenueCents: 0, expenseCents: 0 }));
-  const resultsByTripId = new Map<string | null, TripResult>(results.map((result) => [result.trip.id, result]));
-  for (const entry of entries) {
-    const result = resultsByTripId.get(entry.tripId);
-    if (!result) continue;
-    if (entry.kind === 'revenue') result.revenueCents += entry.amountCents;
-    else result.expenseCents += entry.amountCents;
-  }
-  return results;
-}
-
-/** As `calculateTripResults`, without reading other trips' entries: `entryLists[index]` are those of `trips[index]`. */
+/** The whole revenue and expenses of each trip, whatever their dates: `entryLists[index]` are those of `trips[index]`. */
 export function sumEntriesByTrip(trips: readonly Trip[], entryLists: readonly (readonly Entry[])[]): TripResult[] {
   return trips.map((trip, index) => ({ trip, ...sumEntries(entryLists[index] ?? []) }));
 }
