@@ -54,7 +54,7 @@ export function formatDayHeader(dayKey: string, language: Language, todayKey = d
 }
 
 /** "jan 2027" or "Jan 2027". */
-export function formatMonth(monthKey: string, language: Language): string {
+function formatMonth(monthKey: string, language: Language): string {
   return formatKey(monthKey, 'MMM yyyy', language);
 }
 

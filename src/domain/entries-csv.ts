@@ -25,7 +25,7 @@ const BYTE_ORDER_MARK = '\ufeff';
 const DELIMITERS: Record<Language, string> = { 'pt-BR': ';', en: ',' };
 const FORMULA_START = /^\s*[=+\-@]/;
 
-export type CsvColumn = (typeof COLUMNS)[number];
+type CsvColumn = (typeof COLUMNS)[number];
 
 export interface CsvOptions {
   language: Language;

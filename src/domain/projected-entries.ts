@@ -15,7 +15,7 @@ export function getFreightEntryId(tripId: string): string {
   return FREIGHT_ID_PREFIX + tripId;
 }
 
-export function getCommissionEntryId(tripId: string): string {
+function getCommissionEntryId(tripId: string): string {
   return COMMISSION_ID_PREFIX + tripId;
 }
 
@@ -47,7 +47,7 @@ function createProjectedEntry(fields: ProjectedFields): Entry {
 }
 
 /** The freight that counts as revenue: none before Start, and only the part still due after Cancel. */
-export function getBookedFreightCents(trip: Trip): number {
+function getBookedFreightCents(trip: Trip): number {
   if (trip.status === 'planned' || !trip.startedAt) return 0;
   return trip.status === 'cancelled' ? trip.cancelledFreightCents : trip.freightCents;
 }

@@ -10,7 +10,7 @@ export interface RequestState {
 
 interface Request<Input> extends RequestState {
   /** Ignored while a call is in progress, so that a double tap or the return key sends one request. */
-  send(input: Input): void;
+  sendRequest(input: Input): void;
   clearError(): void;
 }
 
@@ -27,11 +27,11 @@ export function useRequest<Input = void, Output = void>(
     onSettled: () => void (isSendingRef.current = false),
   });
 
-  function send(input: Input): void {
+  function sendRequest(input: Input): void {
     if (isSendingRef.current) return;
     isSendingRef.current = true;
     mutate(input, { onSuccess });
   }
 
-  return { send, isPending, isSuccess, error, clearError: reset };
+  return { sendRequest, isPending, isSuccess, error, clearError: reset };
 }

@@ -49,7 +49,7 @@ export function CodeScreen(): ReactElement {
   function changeCode(typedCode: string): void {
     if (verification.isPending || typedCode === code) return;
     setCode(typedCode);
-    if (typedCode.length === LIMITS.signInCodeLength) verification.send(typedCode);
+    if (typedCode.length === LIMITS.signInCodeLength) verification.sendRequest(typedCode);
     else verification.clearError();
   }
 
@@ -68,8 +68,10 @@ export function CodeScreen(): ReactElement {
         error={isCodeInvalid ? t('errors.invalid_code') : undefined}
         hint={verification.isPending ? t('auth.code.checking') : idleHint}
       />
-      {!isCodeInvalid && <RequestErrorBanner error={verification.error} onRetry={() => verification.send(code)} />}
-      <RequestErrorBanner error={resend.error} onRetry={() => resend.send()} />
+      {!isCodeInvalid && (
+        <RequestErrorBanner error={verification.error} onRetry={() => verification.sendRequest(code)} />
+      )}
+      <RequestErrorBanner error={resend.error} onRetry={() => resend.sendRequest()} />
       {remainingSeconds > 0 ? (
         <Text variant="secondary" tone="muted" className="px-1 tabular-nums">
           {t('auth.code.resendIn', { seconds: remainingSeconds })}
@@ -79,7 +81,7 @@ export function CodeScreen(): ReactElement {
           variant="surface"
           label={t('auth.code.resend')}
           isLoading={resend.isPending}
-          onPress={() => resend.send()}
+          onPress={() => resend.sendRequest()}
         />
       )}
     </AuthScreen>

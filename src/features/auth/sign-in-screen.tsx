@@ -51,8 +51,8 @@ export function SignInScreen(): ReactElement {
     },
     onSubmit({ value }) {
       const email = normalizeEmail(value.email);
-      if (usesPassword) passwordRequest.send({ email, password: value.password, hasInvite: invite === 'true' });
-      else codeRequest.send({ email, language: context.language });
+      if (usesPassword) passwordRequest.sendRequest({ email, password: value.password, hasInvite: invite === 'true' });
+      else codeRequest.sendRequest({ email, language: context.language });
     },
   });
   const submitForm = (): void => void form.handleSubmit();
@@ -116,7 +116,7 @@ export function SignInScreen(): ReactElement {
       )}
       {usesPassword && SignInAccessory && (
         <View className="grow justify-end">
-          <SignInAccessory onSignIn={(email, password) => passwordRequest.send({ email, password })} />
+          <SignInAccessory onSignIn={(email, password) => passwordRequest.sendRequest({ email, password })} />
         </View>
       )}
     </AuthScreen>

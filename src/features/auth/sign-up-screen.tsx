@@ -35,7 +35,7 @@ export function SignUpScreen(): ReactElement {
       }),
     },
     onSubmit: ({ value: { name, email, password } }) =>
-      request.send({
+      request.sendRequest({
         name: name.trim(),
         email: normalizeEmail(email),
         password,

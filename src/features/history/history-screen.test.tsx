@@ -18,7 +18,7 @@ const pressButton = (name) => userEvent.press(screen.getByRole('button', { name 
 const selectTab = (name) => userEvent.press(screen.getByRole('tab', { name }));
 const followLink = (url) => act(() => router.navigate(url));
 
-async function search(query) {
+async function typeQuery(query) {
   fireEvent.changeText(screen.getByRole('searchbox'), query);
   await act(() => jest.advanceTimersByTimeAsync(200));
 }
@@ -32,7 +32,7 @@ it('totals each day in its header', async () => {
 it('counts and totals what the search shows', async () => {
   await renderApp('/history', { records: RECORDS });
 
-  await search('pedajio');
+  await typeQuery('pedajio');
 
   expect(getTotal()).toHaveTextContent('−R$ 58,80');
   expect(screen.getByText('1 lançamento')).toBeOnTheScreen();
@@ -59,7 +59,7 @@ it('filters by a month of the previous year', async () => {
 
 it('offers to remove the filters that hide a match', async () => {
   await renderApp('/history?kind=revenue', { records: RECORDS });
-  await search('pedagio');
+  await typeQuery('pedagio');
 
   await pressButton('Tirar os filtros');
 
@@ -70,7 +70,7 @@ it('replaces the search and the filters when the same link is followed again', a
   await renderApp('/', { records: RECORDS });
   followLink('/history?kind=revenue');
   await pressButton('Tirar o filtro Receitas');
-  await search('pedagio');
+  await typeQuery('pedagio');
   followLink('/');
 
   followLink('/history?kind=revenue');
@@ -99,7 +99,7 @@ it('keeps the filters across a change of tab', async () => {
 it('keeps the search after a visit to an entry', async () => {
   await renderApp('/', { records: RECORDS });
   followLink('/history?kind=expense');
-  await search('pedagio');
+  await typeQuery('pedagio');
 
   await userEvent.press(screen.getByTestId('entry-row'));
   await pressButton('Fechar');

@@ -54,7 +54,7 @@ export function DeleteAccountScreen(): ReactElement {
       confirmLabel: t('settings.deleteAccount.confirm'),
       isDestructive: true,
     });
-    if (isConfirmed) request.send();
+    if (isConfirmed) request.sendRequest();
   }
 
   return (

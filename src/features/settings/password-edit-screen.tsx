@@ -27,7 +27,7 @@ export function PasswordEditScreen(): ReactElement {
         password: createNewPasswordSchema(context),
       }),
     },
-    onSubmit: ({ value }) => request.send(value),
+    onSubmit: ({ value }) => request.sendRequest(value),
   });
   const submitForm = (): void => void form.handleSubmit();
   const errorMessage = hasApiErrorCode(request.error, 'invalid_credentials') ? t('settings.password.wrong') : undefined;

@@ -17,7 +17,7 @@ export function ProfileEditScreen(): ReactElement {
     ...useFormBehavior(),
     defaultValues,
     validators: { onDynamic: z.object({ name: createTextSchema(useSchemaContext(), { isRequired: true }) }) },
-    onSubmit: ({ value }) => request.send({ name: value.name.trim() }),
+    onSubmit: ({ value }) => request.sendRequest({ name: value.name.trim() }),
   });
   const submitForm = (): void => void form.handleSubmit();
 

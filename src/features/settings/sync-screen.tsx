@@ -69,7 +69,7 @@ export function SyncScreen(): ReactElement {
           icon={RefreshCw}
           label={t('settings.sync.syncNow')}
           isLoading={syncRequest.isPending}
-          onPress={() => syncRequest.send()}
+          onPress={() => syncRequest.sendRequest()}
         />
       }
     >

@@ -22,7 +22,7 @@ export function InviteStep(): ReactElement {
     ...useFormBehavior(),
     defaultValues: { inviteCode: '' },
     validators: { onDynamic: z.object({ inviteCode: codeSchema }) },
-    onSubmit: ({ value }) => request.send(extractInviteCode(value.inviteCode)),
+    onSubmit: ({ value }) => request.sendRequest(extractInviteCode(value.inviteCode)),
   });
   const submitForm = (): void => void form.handleSubmit();
 

@@ -19,7 +19,7 @@ export function PasswordStep(): ReactElement {
     ...useFormBehavior(),
     defaultValues: { password: '' },
     validators: { onDynamic: z.object({ password: createNewPasswordSchema(useSchemaContext()) }) },
-    onSubmit: ({ value }) => request.send(value),
+    onSubmit: ({ value }) => request.sendRequest(value),
   });
   const submitForm = (): void => void form.handleSubmit();
   // 30 minutes after the code, the server asks for the current password again.

@@ -20,7 +20,7 @@ export function SignOutNotice({ reason }: { reason: SignOutReason }): ReactEleme
       confirmLabel: t('settings.deleteAccount.confirm'),
       isDestructive: true,
     });
-    if (isConfirmed) request.send();
+    if (isConfirmed) request.sendRequest();
   }
 
   if (request.error) return <RequestErrorBanner error={request.error} onRetry={confirmDeletion} />;

@@ -40,7 +40,7 @@ export function useLicenceScan(onRead: (fields: LicenceFields) => void): Licence
     if (photoRef.current) void session.fileStorage.deleteTemporaryFile(photoRef.current);
     photoRef.current = null;
   }, [session]);
-  const { send, isPending, error } = useRequest(
+  const { sendRequest, isPending, error } = useRequest(
     (file: TemporaryFile) => readLicence(session, file),
     (readFields) => {
       discardPhoto();
@@ -57,11 +57,11 @@ export function useLicenceScan(onRead: (fields: LicenceFields) => void): Licence
     discardPhoto();
     photoRef.current = capturedPhoto;
     setFields(null);
-    send(capturedPhoto);
+    sendRequest(capturedPhoto);
   }
 
   function retryReading(): void {
-    if (photoRef.current) send(photoRef.current);
+    if (photoRef.current) sendRequest(photoRef.current);
   }
 
   return { isReading: isPending, error, fields, scanLicence, retryReading };

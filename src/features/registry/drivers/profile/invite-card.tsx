@@ -91,7 +91,7 @@ export function InviteCard({ driver: storedDriver }: { driver: Driver }): ReactE
       message: t('registry.invite.regenerateMessage'),
       confirmLabel: t('registry.invite.regenerateConfirm'),
     };
-    if (!isOpen || (await requestConfirmation(question))) regeneration.send();
+    if (!isOpen || (await requestConfirmation(question))) regeneration.sendRequest();
   }
 
   return (
@@ -104,7 +104,7 @@ export function InviteCard({ driver: storedDriver }: { driver: Driver }): ReactE
       )}
       {access === 'expired' && <Banner icon={Clock} tone="warning" message={t('registry.invite.expired')} />}
       {access === 'awaitingCode' && !isAwaitingSync && <Text tone="muted">{t('registry.invite.missing')}</Text>}
-      <RequestErrorBanner error={regeneration.error} onRetry={() => regeneration.send()} />
+      <RequestErrorBanner error={regeneration.error} onRetry={() => regeneration.sendRequest()} />
       {isAwaitingSync ? (
         <Banner icon={CloudUpload} tone="accent" message={t('registry.invite.awaitingSync')} />
       ) : (
