@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { FieldMessage } from './field-message';
 import { Icon } from './icon';
 import { PressableScale } from './pressable-scale';
-import { Text } from './text';
+import { getLineFitProps, Text } from './text';
 
 interface DetailRowProps {
   icon: LucideIcon;
@@ -28,11 +28,13 @@ export function DetailRow({ icon, label, value, placeholder = '', error, onPress
         {...(onPress && { onPress })}
       >
         <Icon icon={icon} color={error ? 'negative' : 'muted'} size={20} />
-        <Text tone="muted">{label}</Text>
+        <Text tone="muted" className="shrink">
+          {label}
+        </Text>
         <Text
           tone={value === null ? 'muted' : 'foreground'}
-          numberOfLines={2}
-          className={value === null ? 'flex-1 text-right' : 'flex-1 text-right font-medium'}
+          {...getLineFitProps(value ?? placeholder)}
+          className={value === null ? 'min-w-20 flex-1 text-right' : 'min-w-20 flex-1 text-right font-medium'}
         >
           {value ?? placeholder}
         </Text>

@@ -37,6 +37,11 @@ const FITTED_STYLE = { lineHeight: undefined };
 export type TextProps = NativeTextProps & VariantProps<typeof textStyles>;
 export type Tone = NonNullable<TextProps['tone']>;
 
+/** Text with a space may take two lines. One word or an amount shrinks to fit, instead of breaking in the middle. */
+export function getLineFitProps(text: string): Pick<TextProps, 'numberOfLines' | 'adjustsFontSizeToFit'> {
+  return text.includes(' ') ? { numberOfLines: 2 } : { numberOfLines: 1, adjustsFontSizeToFit: true };
+}
+
 export function Text({ variant, tone, className, style, ...props }: TextProps): ReactElement {
   return (
     <NativeText

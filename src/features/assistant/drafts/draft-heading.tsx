@@ -8,7 +8,7 @@ import { Icon } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import { OptionSheet } from '@/components/ui/option-sheet';
 import { PressableScale } from '@/components/ui/pressable-scale';
-import { Text } from '@/components/ui/text';
+import { getLineFitProps, Text } from '@/components/ui/text';
 import { useCategoryName } from '@/components/use-category-name';
 import { useRecords } from '@/data/hooks/use-records';
 import { listSelectableCategories } from '@/domain/categories';
@@ -41,7 +41,7 @@ function Heading({ categoryId, name, details, badge, onPress }: HeadingProps): R
         <IconTile {...getCategoryAppearance(categoryId)} />
         <View className="flex-1">
           <View className="flex-row items-center gap-1">
-            <Text variant="label" numberOfLines={2} className="shrink">
+            <Text variant="label" {...getLineFitProps(name)} className="shrink">
               {name}
             </Text>
             <Icon icon={ChevronDown} color="muted" size={16} />

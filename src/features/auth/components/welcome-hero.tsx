@@ -13,13 +13,14 @@ import { HeroMap } from './hero-map';
 
 const EXAMPLE_PROFIT_CENTS = 1_220_160;
 const EXAMPLE_EXPENSE_CENTS = -62_000;
-/** On a shorter window, in dp, the example's entry would push the headline off the screen. */
+/** On a shorter window, in dp at the default font size, the example's entry would push the headline off the screen. */
 const MIN_FULL_HERO_WINDOW_HEIGHT = 760;
 
 /** The product in one picture: a spoken expense lands on a trip and updates what is left. */
 export function WelcomeHero(): ReactElement {
   const { t } = useTranslation();
-  const showsEntry = useWindowDimensions().height >= MIN_FULL_HERO_WINDOW_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const showsEntry = height / fontScale >= MIN_FULL_HERO_WINDOW_HEIGHT;
   return (
     <View
       accessible

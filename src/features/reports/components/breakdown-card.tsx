@@ -59,8 +59,8 @@ export function BreakdownCard({ period, dimension, row, fuelEconomy }: Breakdown
         </Text>
       </View>
       <ProfitBar fraction={fraction} color={profitCents < 0 ? 'negative' : 'accent'} />
-      <View className="flex-row items-center gap-3">
-        <Text variant="secondary" tone="muted" className="flex-1">
+      <View className="flex-row flex-wrap items-center justify-end gap-x-3">
+        <Text variant="secondary" tone="muted" className="min-w-28 flex-1">
           {profitCents > 0
             ? t('reports.margin', { percent: formatPercent(fraction, language), billing })
             : t('reports.billed', { billing })}
