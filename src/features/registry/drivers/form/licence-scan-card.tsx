@@ -71,7 +71,7 @@ export function LicenceScanCard({ onRead }: { onRead: (fields: LicenceFields) =>
           onPress={() => (pro ? void scanLicence() : router.push('/plan'))}
         />
       </Card>
-      {isOffline && <Banner icon={WifiOff} tone="warning" message={t('registry.scan.offline')} />}
+      {isOffline && !fields && <Banner icon={WifiOff} tone="warning" message={t('registry.scan.offline')} />}
       {error && !isOffline && (
         <Banner
           icon={CircleAlert}
