@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -10,7 +10,7 @@ import { useLanguage } from '@/i18n/use-language';
 import { useServices } from '@/services/services';
 import { type PurchaseOutcome, purchaseOutcomeStore, setDevEntitlement } from './fake-billing';
 
-const OUTCOMES: PurchaseOutcome[] = ['granted', 'refused', 'cancelled'];
+const OUTCOMES: PurchaseOutcome[] = ['granted', 'refused', 'cancelled', 'unavailable'];
 
 const TEXTS = {
   'pt-BR': {
@@ -18,6 +18,7 @@ const TEXTS = {
     granted: 'Aprovada',
     refused: 'Recusada',
     cancelled: 'Cancelada',
+    unavailable: 'Sem loja',
     lapse: 'Simular vencimento',
     failure: 'O servidor não respondeu. Tente de novo.',
   },
@@ -26,6 +27,7 @@ const TEXTS = {
     granted: 'Approved',
     refused: 'Refused',
     cancelled: 'Cancelled',
+    unavailable: 'No store',
     lapse: 'Simulate expiry',
     failure: 'The server did not answer. Try again.',
   },
@@ -37,12 +39,18 @@ export function FakeBillingPanel(): ReactElement {
   const { entitlement } = useAccount();
   const texts = TEXTS[useLanguage()];
   const outcome = useStore(purchaseOutcomeStore);
+  const queryClient = useQueryClient();
   const lapse = useMutation({
     async mutationFn() {
       await setDevEntitlement(services, false);
       await controller.refreshAccount();
     },
   });
+
+  function selectOutcome(value: PurchaseOutcome): void {
+    purchaseOutcomeStore.setState(value);
+    void queryClient.invalidateQueries({ queryKey: ['offers'] });
+  }
 
   if (entitlement.pro) {
     return (
@@ -70,7 +78,7 @@ export function FakeBillingPanel(): ReactElement {
       <SegmentedControl
         options={OUTCOMES.map((value) => ({ value, label: texts[value] }))}
         value={outcome}
-        onChange={(value) => purchaseOutcomeStore.setState(value)}
+        onChange={selectOutcome}
       />
     </View>
   );

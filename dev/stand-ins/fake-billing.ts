@@ -2,14 +2,14 @@ import { createStore } from 'zustand';
 import type { Billing, Entitlement, Offer } from '@/services/billing';
 import { createServerBilling, type ServerConnection } from '@/services/phone/billing';
 
-export type PurchaseOutcome = 'granted' | 'refused' | 'cancelled';
+export type PurchaseOutcome = 'granted' | 'refused' | 'cancelled' | 'unavailable';
 
 const OFFERS: Offer[] = [
   { planId: 'pro-monthly', priceCents: 2_990, period: 'month' },
   { planId: 'pro-yearly', priceCents: 29_900, period: 'year' },
 ];
 
-/** How the fake store answers the next purchase. */
+/** How the fake store answers the next purchase. `unavailable` also hides its offers, as in production. */
 export const purchaseOutcomeStore = createStore<PurchaseOutcome>(() => 'granted');
 
 /** Grants or lapses the paid tier through a route that only the server's dev entry has. */
@@ -33,7 +33,7 @@ export function createFakeBilling(connection: ServerConnection): Billing {
 
   return {
     ...serverBilling,
-    getOffers: async () => OFFERS,
+    getOffers: async () => (purchaseOutcomeStore.getState() === 'unavailable' ? [] : OFFERS),
     async purchase() {
       const status = purchaseOutcomeStore.getState();
       return status === 'granted' ? { status, entitlement: await grantEntitlement() } : { status };

@@ -18,6 +18,14 @@ test('buying the paid tier', async ({ page, t, captureScreen }) => {
   await captureScreen('plan-pro');
 });
 
+test('no store connected', async ({ page, t, captureScreen }) => {
+  await openApp(page, await createOwner(), '/plan');
+  await page.getByRole('tab', { name: /Sem loja|No store/ }).click();
+  await page.getByText(t('plan.offers.none')).waitFor();
+  await page.getByText(t('plan.hero.name')).scrollIntoViewIfNeeded();
+  await captureScreen('plan-no-offers');
+});
+
 test('lapsed tier', async ({ page, t, captureScreen }) => {
   const owner = await createOwner({ pro: true });
   await pushRecords(owner, { truck: [buildTruck(), buildTruck({ id: 'truck-2', plate: 'QBX7J45' })] });

@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
-import { addDaysToKey } from '@/domain/calendar';
+import { addDaysToKey, DAY_MS } from '@/domain/calendar';
 import { buildCategory, buildClient, buildDriver, buildEntry, buildTruck } from '../../test/record-builders';
+import { API_URL } from '../support/addresses';
 import { chooseFixture } from '../support/assistant-steps';
 import { openApp, queueChanges } from '../support/fixtures';
 import { test } from '../support/screenshot-fixtures';
@@ -61,6 +62,9 @@ test('registry driver from licence to invite', async ({ page, context, t, captur
   await openApp(page, await createOwner({ pro: true }), '/registry/drivers/new');
   await expect(getButton(page, t('registry.scan.action'))).toBeVisible();
   await captureScreen('registry-driver-new');
+  await context.setOffline(true);
+  await captureScreen('registry-scan-offline');
+  await context.setOffline(false);
 
   await getButton(page, t('registry.scan.action')).click();
   await page.route('**/assistant/licence', (route) => route.abort(), { times: 1 });
@@ -68,6 +72,11 @@ test('registry driver from licence to invite', async ({ page, context, t, captur
   await expect(getButton(page, t('common.retry'))).toBeVisible();
   await captureScreen('registry-scan-failed');
 
+  await page.route(
+    '**/assistant/licence',
+    (route) => captureScreen('registry-scan-reading').then(() => route.continue()),
+    { times: 1 },
+  );
   await getButton(page, t('common.retry')).click();
   await expect(page.getByText(t('registry.scan.review'))).toBeVisible({ timeout: 60_000 });
   await captureScreen('registry-scan-read');
@@ -79,6 +88,10 @@ test('registry driver from licence to invite', async ({ page, context, t, captur
   await context.setOffline(false);
   await expect(page.getByTestId('invite-code')).toBeVisible();
   await captureScreen('registry-invite');
+  await page.clock.setFixedTime(Date.now() + 8 * DAY_MS);
+  await page.reload();
+  await expect(page.getByText(t('registry.invite.expired'))).toBeVisible();
+  await captureScreen('registry-invite-expired');
 });
 
 test('registry with warnings, archived and rejected records', async ({ page, t, captureScreen }) => {
@@ -119,4 +132,14 @@ test('registry with warnings, archived and rejected records', async ({ page, t, 
   await captureScreen('registry-truck-marks');
   await getButton(page, /Actros/).click();
   await captureScreen('registry-truck-rejected');
+});
+
+test('registry first load', async ({ page, context, t, captureScreen }) => {
+  await page.route(`${API_URL}/sync*`, () => {}, { times: 1 });
+  await openApp(page, await createOwner(), '/registry');
+  await expect(page.getByRole('progressbar', { name: t('common.loading') })).toBeVisible();
+  await captureScreen('registry-loading');
+  await context.setOffline(true);
+  await expect(page.getByRole('heading', { name: t('common.firstLoad.title') })).toBeVisible();
+  await captureScreen('registry-loading-failed');
 });
