@@ -5,6 +5,9 @@ import { createDriver, createOwner, pullRecords, pushRecords } from '../support/
 import { buildRoutedTrip, getTimestampHoursAgo } from '../support/trip-records';
 import { chooseCity } from '../support/trip-steps';
 
+/** Several of the detail screen's 10 s polls. */
+const LIVE_UPDATE_TIMEOUT_MS = 45_000;
+
 async function createOwnerWithTruck({ pro = false } = {}) {
   const owner = await createOwner({ pro });
   await pushRecords(owner, { truck: [buildTruck()] });
@@ -116,8 +119,8 @@ test("shows the owner a driver's progress as the truck moves", async ({ page, co
 
   await page.getByRole('button', { name: 'Simular percurso' }).click();
 
-  await expect.poll(getPercent).toBeGreaterThan(0);
+  await expect.poll(getPercent, { timeout: LIVE_UPDATE_TIMEOUT_MS }).toBeGreaterThan(0);
   const firstPercent = await getPercent();
-  await expect.poll(getPercent).toBeGreaterThan(firstPercent);
+  await expect.poll(getPercent, { timeout: LIVE_UPDATE_TIMEOUT_MS }).toBeGreaterThan(firstPercent);
   await expect(ownerPage.getByTestId('trip-subtitle')).toContainText(/[\d.]+ de 2\.010\skm · posição\sagora/);
 });

@@ -40,6 +40,7 @@ test('trip with an overpayment', async ({ page, captureScreen }) => {
 test('trip with the payment sheet', async ({ page, t, captureScreen }) => {
   await openTripPayments(page, []);
   await page.getByRole('button', { name: t('payments.form.newTitle') }).click();
+  await expect(page.getByRole('button', { name: t('common.save') })).toBeInViewport({ ratio: 1 });
   await page.getByRole('button', { name: '70%' }).click();
   await captureScreen('payments-sheet');
 });

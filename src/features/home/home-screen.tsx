@@ -3,7 +3,6 @@ import { FirstLoad, useIsFirstLoad } from '@/components/first-load';
 import { SyncBanner } from '@/components/sync-banner';
 import { Screen } from '@/components/ui/screen';
 import { useUserSession } from '@/data/hooks/use-session';
-import { ActionRow } from './components/action-row';
 import { HomeContent } from './components/home-content';
 import { HomeHeader } from './components/home-header';
 import { MonthCard } from './components/month-card';
@@ -20,17 +19,14 @@ export function HomeScreen(): ReactElement {
   return (
     <Screen header={<HomeHeader isNewAccount={isNewAccount} />} onRefresh={() => sync.syncNow()}>
       {isFirstLoad ? (
-        <>
-          <FirstLoad heights={SKELETON_HEIGHTS} />
-          <ActionRow />
-        </>
+        <FirstLoad heights={SKELETON_HEIGHTS} />
       ) : (
         <>
           <SyncBanner />
           <MonthCard />
-          <HomeContent />
         </>
       )}
+      <HomeContent isFirstLoad={isFirstLoad} />
     </Screen>
   );
 }

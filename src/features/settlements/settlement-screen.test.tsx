@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildCashAdvance, buildDriver, buildEntry, buildFinishedTrip, buildSettlement } from '@test/record-builders';
 import { DRIVER_ACCOUNT, PAID_ACCOUNT, renderApp } from '@test/render-app';
 import { pressControl } from '@test/user-actions';
@@ -23,6 +23,18 @@ function renderSettlement(records = {}, { url = URL, account = PAID_ACCOUNT } = 
 const getDueAmount = () => screen.getByTestId('settlement-due');
 
 describe('open settlement', () => {
+  it.each([
+    ['fuel on a trip', { tripId: 'trip-1' }, 'R$ 321,00'],
+    ['an expense paid by the driver', { categoryId: 'food', paidByDriverId: 'driver-1' }, 'R$ 430,00'],
+  ])('counts %s that arrives while it is open', async (_, fields, expectedAmount) => {
+    const { api, getSession } = await renderSettlement();
+    api.putRecords('entry', buildEntry({ ...fields, amountCents: 10_000, occurredAt: PAID_AT }));
+
+    await act(() => getSession().sync.syncNow());
+
+    expect(getDueAmount()).toHaveTextContent(expectedAmount);
+  });
+
   it('shares the itemized amount as text', async () => {
     const { services } = await renderSettlement();
 

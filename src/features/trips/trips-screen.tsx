@@ -90,7 +90,9 @@ export function TripsScreen(): ReactElement {
           filter === 'all' ? null : <NoMatchingTrips status={filter} onShowAll={() => setFilter('all')} />
         }
       />
-      {isOwner && <FloatingButton icon={Plus} label={t('trips.list.new')} onPress={() => router.push('/trips/new')} />}
+      {isOwner && trips.length > 0 && (
+        <FloatingButton icon={Plus} label={t('trips.list.new')} onPress={() => router.push('/trips/new')} />
+      )}
     </Screen>
   );
 }

@@ -18,7 +18,7 @@ import { SetupCard } from './setup-card';
 import { TripPrompt } from './trip-prompt';
 
 /** Several trips go below the action row, which therefore stays in view without scrolling. */
-export function HomeContent(): ReactElement {
+export function HomeContent({ isFirstLoad }: { isFirstLoad: boolean }): ReactElement {
   const { t } = useTranslation();
   const { role, driverId } = useAccount().user;
   const driver = useRecord('driver', driverId);
@@ -27,6 +27,10 @@ export function HomeContent(): ReactElement {
   const isOwner = role === 'owner';
   const isEmpty = !steps.trip && !steps.entry;
 
+  // The key keeps the row mounted when the first load ends, since it may be recording.
+  const actionRow = <ActionRow key="actions" />;
+
+  if (isFirstLoad) return <>{actionRow}</>;
   if (isOwner && isEmpty) {
     return (
       <>
@@ -46,7 +50,7 @@ export function HomeContent(): ReactElement {
     <>
       {onlyTrip && <TripCard trip={onlyTrip} isCompact={onlyTrip.status === 'active'} />}
       {steps.trip && trips.length === 0 && <TripPrompt />}
-      <ActionRow />
+      {actionRow}
       {isOwner && <SetupCard steps={steps} isProminent={false} />}
       {isOwner ? <ReceivablesShortcut /> : driver && <SettlementShortcut driver={driver} />}
       {isEmpty && (

@@ -37,16 +37,16 @@ export function BalanceRow({ balance, onMarkPaid }: BalanceRowProps): ReactEleme
         </View>
         <View className="min-h-12 justify-center pr-28">
           <MoneyText cents={outstandingCents} variant="heading" />
-          <Text variant="secondary" tone="muted">
-            {dueDateText === null ? datesText : `${datesText} · `}
-            <Text
-              variant="secondary"
-              tone={isLate ? 'negative' : 'muted'}
-              className={isLate ? 'font-medium' : undefined}
-            >
-              {dueDateText}
+          <View className="flex-row flex-wrap gap-x-2">
+            <Text variant="secondary" tone="muted">
+              {datesText}
             </Text>
-          </Text>
+            {dueDateText !== null && (
+              <Text variant="secondary" tone={isLate ? 'negative' : 'foreground'} className="font-medium">
+                {dueDateText}
+              </Text>
+            )}
+          </View>
         </View>
       </PressableScale>
       <Button

@@ -1,5 +1,7 @@
 import Calendar from 'lucide-react-native/icons/calendar';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Flag from 'lucide-react-native/icons/flag';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import Scale from 'lucide-react-native/icons/scale';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -38,6 +40,8 @@ export function TripFacts({ trip }: { trip: Trip }): ReactElement {
     <>
       <SectionHeader title={t('trips.detail.facts')} />
       <ListCard>
+        <DetailRow icon={CircleDot} label={t('trips.fields.origin')} value={trip.originName} />
+        <DetailRow icon={MapPin} label={t('trips.fields.destination')} value={trip.destName} />
         {LINKED_RECORD_TYPES.map(renderLinkedRecord)}
         {cargoTonnes !== null && ratePerTonneCents !== null && (
           <DetailRow
