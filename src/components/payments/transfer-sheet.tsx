@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import * as z from 'zod/mini';
 import { LIMITS } from '@/api/generated/limits';
+import { exceedsFutureLimit } from '@/domain/future-limit';
 import { formatAmountInput, parseAmountCents } from '@/domain/money';
 import { DateTimeRow } from '../date-rows';
 import {
@@ -50,7 +51,7 @@ function createTransferSchema(context: SchemaContext): z.ZodMiniType<TransferVal
   return z.object({
     amount: createAmountSchema(context),
     paidAt: createCheckedTextSchema((timestamp) =>
-      Date.parse(timestamp) > Date.now() + LIMITS.maxFutureOffsetMs ? context.t('payments.form.futureDate') : undefined,
+      exceedsFutureLimit(timestamp, new Date().toISOString()) ? context.t('payments.form.futureDate') : undefined,
     ),
     note: createTextSchema(context, { maxLength: LIMITS.maxNoteLength }),
   });

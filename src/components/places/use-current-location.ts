@@ -23,7 +23,9 @@ export function useLocationReader(): () => Promise<EntryLocation | null> {
   const { cityStore } = useSessionController();
   return async () => {
     const position = await readSharedPosition(session, services);
-    return position && createEntryLocation(cityStore.getState().cities, position);
+    if (!position) return null;
+    await cityStore.getState().loadCities();
+    return createEntryLocation(cityStore.getState().cities, position);
   };
 }
 

@@ -21,17 +21,25 @@ export function createCityStore(store: KeyValueStore, api: ApiClient): StoreApi<
     return cities;
   }
 
-  return createStore<CityState>((setState, getState) => ({
-    cities: [],
-    status: 'idle',
-    async loadCities() {
-      if (getState().status === 'loading' || getState().status === 'ready') return;
+  return createStore<CityState>((setState, getState) => {
+    let currentLoad = Promise.resolve();
+
+    async function readCities(): Promise<void> {
       setState({ status: 'loading' });
       try {
         setState({ cities: readJson<City[]>(store, CITIES_KEY) ?? (await downloadCities()), status: 'ready' });
       } catch {
         setState({ status: 'failed' });
       }
-    },
-  }));
+    }
+
+    return {
+      cities: [],
+      status: 'idle',
+      loadCities() {
+        if (getState().status === 'idle' || getState().status === 'failed') currentLoad = readCities();
+        return currentLoad;
+      },
+    };
+  });
 }

@@ -1,5 +1,5 @@
 import { createErrorResponse } from '@test/fake-api';
-import { buildActiveTrip } from '@test/record-builders';
+import { buildActiveTrip, buildDraft } from '@test/record-builders';
 import { PAID_ACCOUNT, renderApp } from '@test/render-app';
 import { createAssistantHandlers, layOutChat, renderAssistant, typeAndSend } from '@test/render-assistant';
 import { flushUpdates, pressControl, typeText } from '@test/user-actions';
@@ -36,6 +36,23 @@ describe('Assistant', () => {
     await typeAndSend();
 
     expect(screen.getByRole('button', { name: 'Confirmar' })).toBeOnTheScreen();
+  });
+
+  it('names the position of a message that is sent while the cities download', async () => {
+    const cities = [{ name: 'Jataí', state: 'GO', lat: -17.88, lng: -51.71 }];
+    let finishDownload = () => {};
+    const download = new Promise((resolve) => (finishDownload = () => resolve({ cities })));
+    const { services } = await renderAssistant({
+      drafts: [buildDraft({ placeName: null, lat: null, lng: null })],
+      handlers: { 'GET /cities': () => download },
+    });
+    jest.mocked(services.location.getCurrentPosition).mockResolvedValue({ lat: -17.9, lng: -51.7 });
+    await typeAndSend();
+
+    finishDownload();
+    await flushUpdates();
+
+    expect(screen.getByRole('button', { name: 'Local: Jataí, GO' })).toBeOnTheScreen();
   });
 
   it('saves a photographed receipt in three touches from Home', async () => {

@@ -1,12 +1,12 @@
-import { formatMoneyParts, parseAmountCents } from '@/domain/money';
-import { formatNumber, SEPARATORS } from '@/domain/numbers';
+import { formatAmountInput, formatMoneyParts, parseAmountCents } from '@/domain/money';
+import { SEPARATORS } from '@/domain/numbers';
 import type { Language } from '@/domain/records';
 
 /** Grouped reais keep their cents: deleting the last digit of "1.250" would read as R$ 1,25. */
 export function formatAmountText(cents: number | null, language: Language): string {
   if (cents === null) return '';
   const { decimal, group } = SEPARATORS[language];
-  const text = formatNumber(cents / 100, language, 2, 2);
+  const text = formatAmountInput(cents, language);
   return text.includes(group) ? text : text.replace(`${decimal}00`, '');
 }
 

@@ -1,5 +1,4 @@
 import Check from 'lucide-react-native/icons/check';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { getCategoryAppearance } from '@/components/category-appearance';
@@ -41,7 +40,6 @@ export function SavedSummary({ record, categoryId, name, status, onPress }: Save
           <SyncMark record={record} />
         </View>
       </View>
-      <Icon icon={ChevronRight} color="muted" size={18} />
     </PressableScale>
   );
 }

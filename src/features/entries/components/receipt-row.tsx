@@ -1,5 +1,4 @@
 import { Image } from 'expo-image';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import FileText from 'lucide-react-native/icons/file-text';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import X from 'lucide-react-native/icons/x';
@@ -9,7 +8,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { describeError } from '@/components/describe-error';
 import { usePdfViewer } from '@/components/media/use-pdf-viewer';
 import { viewPhoto } from '@/components/media/view-photo';
-import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { PressableScale } from '@/components/ui/pressable-scale';
@@ -124,12 +123,12 @@ export function ReceiptRow({ receipt, isUnsaved = false, onRemove }: ReceiptRowP
     <View className={failure ? 'pb-3' : undefined}>
       <Row {...rowProps} status={t(`entries.receipts.${uploadState}`)} tone={STATE_TONES[uploadState]} />
       {failure && (
-        <Banner
-          icon={CircleAlert}
-          tone={uploadFailure ? 'negative' : 'warning'}
-          message={failure.message}
-          action={{ label: t('common.retry'), onPress: failure.retry }}
-        />
+        <View className="gap-2">
+          <Text variant="secondary" tone={uploadFailure ? 'negative' : 'warning'}>
+            {failure.message}
+          </Text>
+          <Button variant="tinted" size="medium" label={t('common.retry')} onPress={failure.retry} />
+        </View>
       )}
     </View>
   );
