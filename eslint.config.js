@@ -34,6 +34,14 @@ module.exports = defineConfig([
     config.files?.includes('**/*.ts') ? { ...config, files: [...config.files, '**/*.mts'] } : config,
   ),
   { settings: { 'import/ignore': ['node_modules'], 'import/resolver': { typescript: true } } },
+  {
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'FunctionDeclaration[id.name=/^[a-z]+$/]', message: 'Name a function with a verb and a noun.' },
+      ],
+    },
+  },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
   {
     files: ['**/*.{ts,tsx,mts}'],

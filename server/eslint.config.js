@@ -6,6 +6,14 @@ export default defineConfig(
   { ignores: ['dist', '.data'] },
   eslint.configs.recommended,
   typescriptEslint.configs.recommended,
+  {
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'FunctionDeclaration[id.name=/^[a-z]+$/]', message: 'Name a function with a verb and a noun.' },
+      ],
+    },
+  },
   { rules: { eqeqeq: 'error', '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_' }] } },
   {
     files: ['{src,dev,scripts,benchmark}/**/*.ts'],

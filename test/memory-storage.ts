@@ -7,7 +7,7 @@ export function createMemoryStorage(contents: Record<string, Record<string, stri
   );
   let remainingWriteCount = Infinity;
 
-  function write(operation: () => unknown): void {
+  function runWrite(operation: () => unknown): void {
     if (remainingWriteCount === 0) throw new Error('no space left on device');
     remainingWriteCount -= 1;
     operation();
@@ -19,10 +19,10 @@ export function createMemoryStorage(contents: Record<string, Record<string, stri
       valuesByStoreId.set(id, values);
       return {
         getString: (key) => values.get(key),
-        set: (key, value) => write(() => values.set(key, value)),
-        remove: (key) => write(() => values.delete(key)),
+        set: (key, value) => runWrite(() => values.set(key, value)),
+        remove: (key) => runWrite(() => values.delete(key)),
         getAllKeys: () => [...values.keys()],
-        clearAll: () => write(() => values.clear()),
+        clearAll: () => runWrite(() => values.clear()),
       };
     },
     /** Every later write throws, as on a full disk. With a restart, it simulates a kill between two writes. */

@@ -58,7 +58,7 @@ interface ApiClientOptions {
 export function createApiClient({ apiUrl, fetch, getToken, onError }: ApiClientOptions): ApiClient {
   const client = createClient<paths>({ baseUrl: apiUrl });
 
-  async function send<Data>(
+  async function callEndpoint<Data>(
     call: (options: RequestOptions) => Promise<RequestResult<Data>>,
     timeoutMs = DEFAULT_TIMEOUT_MS,
   ): Promise<Data> {
@@ -75,41 +75,47 @@ export function createApiClient({ apiUrl, fetch, getToken, onError }: ApiClientO
     formData.append('file', file);
     // OpenAPI types a binary field as a string, so the serializer supplies the real body.
     const request = { body: { file: '' }, bodySerializer: () => formData };
-    return send((options) => client.POST('/media', { ...options, ...request }), UPLOAD_TIMEOUT_MS);
+    return callEndpoint((options) => client.POST('/media', { ...options, ...request }), UPLOAD_TIMEOUT_MS);
   }
 
   async function downloadMedia(key: string): Promise<Uint8Array<ArrayBuffer>> {
     const params = { path: { key } };
-    const bytes = await send((options) => client.GET('/media/{key}', { ...options, params, parseAs: 'arrayBuffer' }));
+    const bytes = await callEndpoint((options) =>
+      client.GET('/media/{key}', { ...options, params, parseAs: 'arrayBuffer' }),
+    );
     return new Uint8Array(bytes);
   }
 
   return {
-    signUp: (body) => send((options) => client.POST('/auth/signup', { ...options, body })),
-    logIn: (body) => send((options) => client.POST('/auth/login', { ...options, body })),
-    requestCode: (body) => send((options) => client.POST('/auth/code/request', { ...options, body })),
-    verifyCode: (body) => send((options) => client.POST('/auth/code/verify', { ...options, body })),
-    acceptInvite: (body) => send((options) => client.POST('/auth/invite', { ...options, body })),
+    signUp: (body) => callEndpoint((options) => client.POST('/auth/signup', { ...options, body })),
+    logIn: (body) => callEndpoint((options) => client.POST('/auth/login', { ...options, body })),
+    requestCode: (body) => callEndpoint((options) => client.POST('/auth/code/request', { ...options, body })),
+    verifyCode: (body) => callEndpoint((options) => client.POST('/auth/code/verify', { ...options, body })),
+    acceptInvite: (body) => callEndpoint((options) => client.POST('/auth/invite', { ...options, body })),
     regenerateInvite: (driverId) =>
-      send((options) => client.POST('/drivers/{driverId}/invite', { ...options, params: { path: { driverId } } })),
-    logOut: () => send((options) => client.POST('/auth/logout', options)),
-    getAccount: () => send((options) => client.GET('/account', options)),
-    updateAccount: (body) => send((options) => client.PATCH('/account', { ...options, body })),
-    deleteAccount: () => send((options) => client.DELETE('/account', options)),
-    pullRecords: (since) => send((options) => client.GET('/sync', { ...options, params: { query: { since } } })),
-    pushChanges: (changes) => send((options) => client.POST('/sync', { ...options, body: { changes } })),
-    pushTrackBatches: (body) => send((options) => client.POST('/track-batches', { ...options, body })),
+      callEndpoint((options) =>
+        client.POST('/drivers/{driverId}/invite', { ...options, params: { path: { driverId } } }),
+      ),
+    logOut: () => callEndpoint((options) => client.POST('/auth/logout', options)),
+    getAccount: () => callEndpoint((options) => client.GET('/account', options)),
+    updateAccount: (body) => callEndpoint((options) => client.PATCH('/account', { ...options, body })),
+    deleteAccount: () => callEndpoint((options) => client.DELETE('/account', options)),
+    pullRecords: (since) =>
+      callEndpoint((options) => client.GET('/sync', { ...options, params: { query: { since } } })),
+    pushChanges: (changes) => callEndpoint((options) => client.POST('/sync', { ...options, body: { changes } })),
+    pushTrackBatches: (body) => callEndpoint((options) => client.POST('/track-batches', { ...options, body })),
     uploadMedia,
     downloadMedia,
-    deleteMedia: (key) => send((options) => client.DELETE('/media/{key}', { ...options, params: { path: { key } } })),
+    deleteMedia: (key) =>
+      callEndpoint((options) => client.DELETE('/media/{key}', { ...options, params: { path: { key } } })),
     sendMessage: (body) =>
-      send(
+      callEndpoint(
         (options) => client.POST('/assistant/messages', { ...options, body }),
         body.mediaKey ? READING_TIMEOUT_MS : DEFAULT_TIMEOUT_MS,
       ),
     readLicence: (body) =>
-      send((options) => client.POST('/assistant/licence', { ...options, body }), READING_TIMEOUT_MS),
-    calculateRoute: (body) => send((options) => client.POST('/routes', { ...options, body })),
-    listCities: () => send((options) => client.GET('/cities', options)),
+      callEndpoint((options) => client.POST('/assistant/licence', { ...options, body }), READING_TIMEOUT_MS),
+    calculateRoute: (body) => callEndpoint((options) => client.POST('/routes', { ...options, body })),
+    listCities: () => callEndpoint((options) => client.GET('/cities', options)),
   };
 }

@@ -1,6 +1,6 @@
 import type { TemporaryFile } from './file-storage';
 
-export interface RecordingProgress {
+interface RecordingProgress {
   durationMs: number;
   /** Loudness from 0 (silence) to 1. */
   level: number;

@@ -1,6 +1,6 @@
 import type { TemporaryFile } from './file-storage';
 
-export interface PickedPdf extends TemporaryFile {
+interface PickedPdf extends TemporaryFile {
   name: string;
 }
 

@@ -7,7 +7,7 @@ import { seedDemoData } from './seed-demo-data.ts';
 
 const NOW = new Date('2026-03-18T15:00:00-03:00');
 
-/** Signs in and pulls everything. `list(type)` gives the records of one type. */
+/** Signs in and pulls everything. `listRecords(type)` gives the records of one type. */
 async function loadDemoAccount(server, { email }) {
   const { body: session } = await server.api.post('/auth/login').send({ email, password: DEMO_PASSWORD }).expect(200);
   const api = createAuthenticatedClient(server, session.token);
@@ -17,7 +17,8 @@ async function loadDemoAccount(server, { email }) {
     page = (await api.get('/sync').query({ since: page.cursor }).expect(200)).body;
     records.push(...page.records);
   }
-  const list = (type) => records.filter((record) => record.type === type).map(({ id, data }) => ({ id, ...data }));
+  const listRecords = (type) =>
+    records.filter((record) => record.type === type).map(({ id, data }) => ({ id, ...data }));
   return { api, records, list };
 }
 

@@ -16,7 +16,7 @@ type Answer = Pick<CaseResult, 'actual' | 'errorCode'>;
 const MAX_SIDE_PIXELS = 2400;
 const JPEG_QUALITY = 80;
 
-async function post<Body>(
+async function postRequest<Body>(
   server: EvaluationServer,
   path: string,
   body: FormData | Blob,
@@ -28,14 +28,14 @@ async function post<Body>(
 
 async function sendMessage(server: EvaluationServer, sentAt: Date, fields: object): Promise<Answer> {
   const body = new Blob([JSON.stringify({ id: randomUUID(), sentAt, ...fields })], { type: 'application/json' });
-  const reply = await post<AssistantReply>(server, '/assistant/messages', body);
+  const reply = await postRequest<AssistantReply>(server, '/assistant/messages', body);
   return 'code' in reply ? { actual: [], errorCode: reply.code } : { actual: reply.drafts.map(convertDraft) };
 }
 
 async function sendFile(server: EvaluationServer, sentAt: Date, content: Buffer): Promise<Answer> {
   const form = new FormData();
   form.set('file', new Blob([content]), 'receipt');
-  const upload = await post<{ storageKey: string }>(server, '/media', form);
+  const upload = await postRequest<{ storageKey: string }>(server, '/media', form);
   if ('code' in upload) return { actual: [], errorCode: upload.code };
   return sendMessage(server, sentAt, { mediaKey: upload.storageKey });
 }

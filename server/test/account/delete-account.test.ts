@@ -5,7 +5,7 @@ import { RECORD_TABLES } from '../../src/sync/record-tables.ts';
 import { signInWithCode } from '../support/code-sign-in.ts';
 import { dumpTables, findTablesContaining } from '../support/database-dump.ts';
 import { createPopulatedFleet, LICENCE_NUMBER, TRACKED_LATITUDE } from '../support/populated-fleet.ts';
-import { pull, pullData } from '../support/sync-client.ts';
+import { pullAllPages, pullData } from '../support/sync-client.ts';
 import { startTestServer } from '../support/test-server.ts';
 import { createAuthenticatedClient, createTestOwner } from '../support/test-users.ts';
 
@@ -73,11 +73,11 @@ describe("an owner's deletion", () => {
 
   it('leaves another fleet untouched', async () => {
     const otherFleet = await createPopulatedFleet(server);
-    const { records } = await pull(otherFleet.owner);
+    const { records } = await pullAllPages(otherFleet.owner);
 
     await deleteAccount(fleet.owner);
 
-    expect((await pull(otherFleet.owner)).records).toEqual(records);
+    expect((await pullAllPages(otherFleet.owner)).records).toEqual(records);
     expect(listStoredFiles()).toEqual([otherFleet.receiptKey, otherFleet.unattachedKey]);
   });
 

@@ -2,19 +2,19 @@ import { expect } from 'vitest';
 import { buildChange } from './sync-changes.ts';
 import { createTestDriver, createTestOwner } from './test-users.ts';
 
-export async function push(user, changes) {
+export async function pushBatch(user, changes) {
   const { body } = await user.api.post('/sync').send({ changes }).expect(200);
   return body.results;
 }
 
 export async function pushOne(user, change) {
-  const [result] = await push(user, [change]);
+  const [result] = await pushBatch(user, [change]);
   return result;
 }
 
 /** For arranging: fails the test unless every change is applied. */
 export async function pushApplied(user, ...changes) {
-  const results = await push(user, changes);
+  const results = await pushBatch(user, changes);
   expect(results.filter(({ status }) => status !== 'applied')).toEqual([]);
 }
 
@@ -36,21 +36,21 @@ export async function pullPage(user, since) {
 }
 
 /** Follows `hasMore`. `reset` is that of the first page. */
-export async function pull(user, since) {
+export async function pullAllPages(user, since) {
   const page = await pullPage(user, since);
   if (!page.hasMore) return page;
-  const rest = await pull(user, page.cursor);
+  const rest = await pullAllPages(user, page.cursor);
   return { ...rest, reset: page.reset, records: [...page.records, ...rest.records] };
 }
 
 /** The live records of `type` that `user` pulls from the start. */
 export async function pullType(user, type) {
-  const { records } = await pull(user);
+  const { records } = await pullAllPages(user);
   return records.filter((record) => record.type === type && !record.deleted);
 }
 
 export async function pullRecord(user, { type, id }) {
-  const { records } = await pull(user);
+  const { records } = await pullAllPages(user);
   return records.find((record) => record.type === type && record.id === id);
 }
 

@@ -4,11 +4,11 @@ import { buildChange, buildDeletion, buildEdit, STARTED } from '../support/sync-
 import {
   createRecord,
   createTestFleetWithDriver,
-  pull,
+  pullAllPages,
   pullData,
   pullRecord,
   pullType,
-  push,
+  pushBatch,
   pushOne,
 } from '../support/sync-client.ts';
 import { uploadTestFile } from '../support/test-media.ts';
@@ -60,7 +60,7 @@ describe('every record type', () => {
   ])('lets the %s pull %j', async (userName, expectedTypes) => {
     const { records, users } = await createFullFleet();
 
-    const pulledIds = (await pull(users[userName])).records.map(({ id }) => id);
+    const pulledIds = (await pullAllPages(users[userName])).records.map(({ id }) => id);
 
     expect(RECORD_TYPES.filter((type) => pulledIds.includes(records[type].id))).toEqual(expectedTypes);
   });
@@ -72,7 +72,7 @@ describe('every record type', () => {
   ])('lets the %s edit %j and forbids the rest', async (userName, expectedTypes) => {
     const { records, users } = await createFullFleet();
 
-    const results = await push(
+    const results = await pushBatch(
       users[userName],
       RECORD_TYPES.map((type) => buildEdit(records[type])),
     );
@@ -87,7 +87,7 @@ describe('every record type', () => {
   ])('lets the %s delete %j and forbids the rest', async (userName, expectedTypes) => {
     const { records, users } = await createFullFleet();
 
-    const results = await push(
+    const results = await pushBatch(
       users[userName],
       RECORD_TYPES.map((type) => buildDeletion(records[type])),
     );
@@ -101,21 +101,21 @@ describe('every record type', () => {
     ['deletions', buildDeletion],
   ])("keeps an unrelated owner's %s of the same ids out of the fleet", async (_name, buildAttempt) => {
     const { records, users } = await createFullFleet();
-    const before = await pull(users.owner);
+    const before = await pullAllPages(users.owner);
 
-    await push(
+    await pushBatch(
       users.unrelatedOwner,
       RECORD_TYPES.map((type) => buildAttempt(records[type])),
     );
 
-    expect((await pull(users.owner)).records).toEqual(before.records);
+    expect((await pullAllPages(users.owner)).records).toEqual(before.records);
   });
 
   it("treats a reference to another fleet's record as unknown", async () => {
     const { records, users } = await createFullFleet();
     const childTypes = ['trip', 'entry', 'attachment', 'payment', 'cashAdvance', 'settlement'];
 
-    const results = await push(
+    const results = await pushBatch(
       users.unrelatedOwner,
       childTypes.map((type) => buildChange(type, records[type].data)),
     );

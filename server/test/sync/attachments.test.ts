@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { buildChange, buildDeletion, buildEdit } from '../support/sync-changes.ts';
-import { createRecord, pullRecord, push, pushApplied, pushOne } from '../support/sync-client.ts';
+import { createRecord, pullRecord, pushBatch, pushApplied, pushOne } from '../support/sync-client.ts';
 import { uploadTestFile } from '../support/test-media.ts';
 import { useTestServer } from '../support/test-server.ts';
 import { createTestOwner } from '../support/test-users.ts';
@@ -34,7 +34,7 @@ it('answers an attachment of a deleted entry with a tombstone', async () => {
 it('rejects a sixth attachment', async () => {
   const { owner, fields } = await createEntryAndFile();
 
-  const results = await push(
+  const results = await pushBatch(
     owner,
     Array.from({ length: 6 }, () => buildChange('attachment', fields)),
   );

@@ -13,10 +13,10 @@ import {
 import {
   createRecord,
   createTestFleetWithDriver,
-  pull,
+  pullAllPages,
   pullData,
   pullRecord,
-  push,
+  pushBatch,
   pushApplied,
   pushOne,
   pushTrackBatches,
@@ -41,11 +41,11 @@ describe('gaining sight of older records', () => {
     });
     const payment = await createRecord(owner, 'payment', { tripId: trip.id });
     const newDriver = await createTestDriver(server, owner);
-    const { cursor } = await pull(newDriver);
+    const { cursor } = await pullAllPages(newDriver);
 
     await pushApplied(owner, buildEdit(trip, { driverId: newDriver.user.driverId }));
 
-    expect(listIds((await pull(newDriver, cursor)).records)).toEqual(
+    expect(listIds((await pullAllPages(newDriver, cursor)).records)).toEqual(
       listIds([truck, trip, entry, attachment, payment]),
     );
   });
@@ -57,45 +57,45 @@ describe('gaining sight of older records', () => {
       entryId: entry.id,
       storageKey: await uploadTestFile(owner),
     });
-    const { cursor } = await pull(driver);
+    const { cursor } = await pullAllPages(driver);
 
     await pushApplied(owner, buildEdit(entry, { tripId: trip.id }));
 
-    expect(listIds((await pull(driver, cursor)).records)).toEqual(listIds([entry, attachment]));
+    expect(listIds((await pullAllPages(driver, cursor)).records)).toEqual(listIds([entry, attachment]));
   });
 });
 
 describe('losing sight of records', () => {
   it('resets the phone once when a trip is reassigned', async () => {
     const { owner, driver, trip } = await createTestFleetWithDriver(server);
-    const { cursor } = await pull(driver);
+    const { cursor } = await pullAllPages(driver);
 
     await pushApplied(owner, buildEdit(trip, { driverId: owner.user.driverId }));
 
-    const page = await pull(driver, cursor);
+    const page = await pullAllPages(driver, cursor);
     expect(page.reset).toBe(true);
     expect(new Set(page.records.map(({ type }) => type))).toEqual(new Set(['driver', 'category']));
-    expect((await pull(driver, page.cursor)).reset).toBe(false);
+    expect((await pullAllPages(driver, page.cursor)).reset).toBe(false);
   });
 
   it("resets the phone when the owner's entry leaves their trip", async () => {
     const { owner, driver, trip } = await createTestFleetWithDriver(server);
     const entry = await createRecord(owner, 'entry', { tripId: trip.id });
-    const { cursor } = await pull(driver);
+    const { cursor } = await pullAllPages(driver);
 
     await pushApplied(owner, buildEdit(entry, { tripId: null }));
 
-    expect((await pull(driver, cursor)).reset).toBe(true);
+    expect((await pullAllPages(driver, cursor)).reset).toBe(true);
   });
 
   it('resets the phone when no trip of theirs shows a truck any more', async () => {
     const { owner, driver, trip } = await createTestFleetWithDriver(server);
     const otherTruck = await createRecord(owner, 'truck');
-    const { cursor } = await pull(driver);
+    const { cursor } = await pullAllPages(driver);
 
     await pushApplied(owner, buildEdit(trip, { truckId: otherTruck.id }));
 
-    expect((await pull(driver, cursor)).reset).toBe(true);
+    expect((await pullAllPages(driver, cursor)).reset).toBe(true);
   });
 
   it('accepts an entry that was recorded before the reassignment', async () => {
@@ -111,11 +111,11 @@ describe('losing sight of records', () => {
     const { owner, driver, trip } = await createTestFleetWithDriver(server);
     const visibleEntry = await createRecord(owner, 'entry', { tripId: trip.id });
     const hiddenEntry = await createRecord(owner, 'entry');
-    const { cursor } = await pull(driver);
+    const { cursor } = await pullAllPages(driver);
 
     await pushApplied(owner, buildDeletion(visibleEntry), buildDeletion(hiddenEntry));
 
-    expect(await pull(driver, cursor)).toMatchObject({
+    expect(await pullAllPages(driver, cursor)).toMatchObject({
       reset: false,
       records: [{ id: visibleEntry.id, deleted: true }],
     });
@@ -140,7 +140,7 @@ describe('an archived driver', () => {
   it('pushes entries but not trips within 30 days', async () => {
     const { driver, trip } = await createArchivedDriver(29);
 
-    const results = await push(driver, [buildChange('entry', { tripId: trip.id }), buildEdit(trip, STARTED)]);
+    const results = await pushBatch(driver, [buildChange('entry', { tripId: trip.id }), buildEdit(trip, STARTED)]);
 
     expect(results.map(({ code }) => code)).toEqual([null, 'forbidden']);
   });
@@ -199,11 +199,11 @@ describe("a driver's account deletion", () => {
   it.each(['entry', 'payment'])("keeps their %s in the owner's books, unlinked", async (type) => {
     const { owner, driver, trip } = await createTestFleetWithDriver(server);
     const record = await createRecord(driver, type, { tripId: trip.id });
-    const { cursor } = await pull(owner);
+    const { cursor } = await pullAllPages(owner);
 
     await driver.api.delete('/account').expect(204);
 
-    const { records } = await pull(owner, cursor);
+    const { records } = await pullAllPages(owner, cursor);
     expect(records.find(({ id }) => id === record.id).data).toMatchObject({ tripId: trip.id, createdBy: null });
   });
 });

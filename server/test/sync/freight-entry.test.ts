@@ -3,10 +3,10 @@ import { buildChange, buildDeletion, buildEdit, STARTED } from '../support/sync-
 import {
   createTestFleet,
   createTestFleetWithDriver,
-  pull,
+  pullAllPages,
   pullData,
   pullType,
-  push,
+  pushBatch,
   pushApplied,
   pushOne,
 } from '../support/sync-client.ts';
@@ -38,7 +38,7 @@ it("books the owner's freight when a driver starts with a stale one", async () =
 it('books the freight once when two phones start one trip', async () => {
   const { owner, driver, trip } = await createTestFleetWithDriver(server);
 
-  await Promise.all([push(owner, [buildEdit(trip, STARTED)]), push(driver, [buildEdit(trip, STARTED)])]);
+  await Promise.all([pushBatch(owner, [buildEdit(trip, STARTED)]), pushBatch(driver, [buildEdit(trip, STARTED)])]);
 
   expect(await pullType(owner, 'entry')).toMatchObject([{ data: { amountCents: 500_000 } }]);
 });
@@ -81,7 +81,7 @@ it('re-creates a removed entry and drops its tombstone', async () => {
 
   await pushApplied(owner, buildEdit(trip, { freightCents: 300_000 }));
 
-  const { records } = await pull(owner);
+  const { records } = await pullAllPages(owner);
   expect(records.filter(({ type }) => type === 'entry')).toMatchObject([{ data: { amountCents: 300_000 } }]);
 });
 

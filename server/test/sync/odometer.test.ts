@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { buildChange, buildEdit, FINISHED, getMinutesFromNow } from '../support/sync-changes.ts';
-import { createRecord, pullData, pullRecord, push, pushApplied } from '../support/sync-client.ts';
+import { createRecord, pullData, pullRecord, pushBatch, pushApplied } from '../support/sync-client.ts';
 import { useTestServer } from '../support/test-server.ts';
 import { createTestOwner } from '../support/test-users.ts';
 
@@ -19,7 +19,7 @@ it("adds a finished trip's km once", async () => {
   const { owner, finish, pullOdometerKm } = await createTruckAndFinish();
   await pushApplied(owner, finish);
 
-  await push(owner, [finish, buildEdit(finish, { freightCents: 1 })]);
+  await pushBatch(owner, [finish, buildEdit(finish, { freightCents: 1 })]);
 
   expect(await pullOdometerKm()).toBe(100_600);
 });

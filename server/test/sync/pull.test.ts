@@ -1,6 +1,6 @@
 import { expect, it, onTestFinished } from 'vitest';
 import { buildChange, buildEdit } from '../support/sync-changes.ts';
-import { createRecord, createTestFleet, pull, pullPage, pushApplied } from '../support/sync-client.ts';
+import { createRecord, createTestFleet, pullAllPages, pullPage, pushApplied } from '../support/sync-client.ts';
 import { startTestServer, useTestServer } from '../support/test-server.ts';
 import { createAuthenticatedClient, createTestOwner } from '../support/test-users.ts';
 
@@ -14,11 +14,11 @@ it('gives only what changed after the cursor', async () => {
   const owner = await createTestOwner(server);
   const entry = await createRecord(owner, 'entry');
   await createRecord(owner, 'entry');
-  const { cursor } = await pull(owner);
+  const { cursor } = await pullAllPages(owner);
 
   await pushApplied(owner, buildEdit(entry, { note: 'edited' }));
 
-  expect(await pull(owner, cursor)).toMatchObject({ reset: false, records: [{ id: entry.id }] });
+  expect(await pullAllPages(owner, cursor)).toMatchObject({ reset: false, records: [{ id: entry.id }] });
 });
 
 it('gives each record once across pages', async () => {
@@ -28,7 +28,7 @@ it('gives each record once across pages', async () => {
   await pushApplied(owner, ...trips, buildEdit(entry));
 
   const firstPage = await pullPage(owner);
-  const records = [...firstPage.records, ...(await pull(owner, firstPage.cursor)).records];
+  const records = [...firstPage.records, ...(await pullAllPages(owner, firstPage.cursor)).records];
 
   expect(firstPage.hasMore).toBe(true);
   expect(listIds(records, 'trip').sort()).toEqual(listIds(trips, 'trip').sort());
@@ -36,14 +36,14 @@ it('gives each record once across pages', async () => {
 });
 
 it.each([
-  ["another fleet's cursor", async () => (await pull(await createTestOwner(server))).cursor],
+  ["another fleet's cursor", async () => (await pullAllPages(await createTestOwner(server))).cursor],
   ['a malformed cursor', () => "1' or \0"],
 ])('starts from the beginning for %s', async (_name, createCursor) => {
   const owner = await createTestOwner(server);
 
-  const page = await pull(owner, await createCursor());
+  const page = await pullAllPages(owner, await createCursor());
 
-  expect(page).toMatchObject({ reset: true, records: (await pull(owner)).records });
+  expect(page).toMatchObject({ reset: true, records: (await pullAllPages(owner)).records });
 });
 
 it('skips no row while four phones write through two app instances', async () => {
@@ -67,7 +67,7 @@ it('skips no row while four phones write through two app instances', async () =>
   const pulledIds = [];
   for (let cursor, isLastPull = false; !isLastPull;) {
     isLastPull = !isWriting;
-    const page = await pull(secondPhone, cursor);
+    const page = await pullAllPages(secondPhone, cursor);
     pulledIds.push(...listIds(page.records, 'entry'));
     cursor = page.cursor;
   }
@@ -84,5 +84,5 @@ it('enforces one plan limit across two app instances', async () => {
 
   await Promise.all(clients.map((api) => api.post('/sync').send({ changes: [buildChange('truck')] })));
 
-  expect(listIds((await pull(owner)).records, 'truck')).toHaveLength(1);
+  expect(listIds((await pullAllPages(owner)).records, 'truck')).toHaveLength(1);
 });

@@ -6,7 +6,7 @@ import {
   pullData,
   pullRecord,
   pullType,
-  push,
+  pushBatch,
   pushApplied,
   pushOne,
 } from '../support/sync-client.ts';
@@ -27,7 +27,7 @@ describe('validation', () => {
   ])('rejects an entry with %s and applies the rest of the push', async (_name, fields, field) => {
     const owner = await createTestOwner(server);
 
-    const results = await push(owner, [buildChange('entry', fields), buildChange('entry')]);
+    const results = await pushBatch(owner, [buildChange('entry', fields), buildChange('entry')]);
 
     expect(results).toMatchObject([
       { status: 'rejected', code: 'invalid', field, message: expect.any(String), record: null },
@@ -103,7 +103,7 @@ describe('stored values', () => {
     const owner = await createTestOwner(server, { pro: true });
     const fields = { ownerId: 'x', createdBy: 'x', userId: 'x', inviteCode: 'x', lastLat: 1, builtIn: true };
 
-    const results = await push(
+    const results = await pushBatch(
       owner,
       ['entry', 'driver', 'category'].map((type) => buildChange(type, fields)),
     );
@@ -152,7 +152,7 @@ describe('conflicts', () => {
     const owner = await createTestOwner(server);
     const entry = buildChange('entry');
 
-    const results = await push(owner, [entry, buildEdit(entry, { note: 'edited' }), entry]);
+    const results = await pushBatch(owner, [entry, buildEdit(entry, { note: 'edited' }), entry]);
 
     expect(results.map(({ status }) => status)).toEqual(['applied', 'applied', 'superseded']);
     expect(await pullType(owner, 'entry')).toMatchObject([{ data: { note: 'edited' } }]);
@@ -164,7 +164,7 @@ describe('order within a push', () => {
     const { owner, buildTrip } = await createTestFleet(server);
     const trip = buildTrip();
 
-    const results = await push(owner, [buildChange('entry', { tripId: trip.id }), trip]);
+    const results = await pushBatch(owner, [buildChange('entry', { tripId: trip.id }), trip]);
 
     expect(results).toMatchObject([
       { type: 'entry', status: 'applied' },
@@ -176,7 +176,7 @@ describe('order within a push', () => {
     const { owner, truck, createTrip } = await createTestFleet(server);
     const trip = await createTrip();
 
-    const results = await push(owner, [buildDeletion(truck), buildDeletion(trip)]);
+    const results = await pushBatch(owner, [buildDeletion(truck), buildDeletion(trip)]);
 
     expect(results.map(({ record }) => record.deleted)).toEqual([true, true]);
   });
@@ -185,7 +185,7 @@ describe('order within a push', () => {
     const owner = await createTestOwner(server);
     const oldTruck = await createRecord(owner, 'truck');
 
-    const results = await push(owner, [buildChange('truck', oldTruck.data), buildDeletion(oldTruck)]);
+    const results = await pushBatch(owner, [buildChange('truck', oldTruck.data), buildDeletion(oldTruck)]);
 
     expect(results.map(({ status }) => status)).toEqual(['applied', 'applied']);
   });

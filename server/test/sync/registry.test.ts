@@ -7,7 +7,7 @@ import {
   pullData,
   pullRecord,
   pullType,
-  push,
+  pushBatch,
   pushApplied,
   pushOne,
 } from '../support/sync-client.ts';
@@ -67,7 +67,7 @@ describe('plan limits', () => {
     await createRecord(owner, 'truck');
     await revokePaidTier(server.database, owner.user.id);
 
-    const results = await push(owner, [buildEdit(truck, { model: 'Scania' }), buildChange('entry')]);
+    const results = await pushBatch(owner, [buildEdit(truck, { model: 'Scania' }), buildChange('entry')]);
 
     expect(results.map(({ status }) => status)).toEqual(['applied', 'applied']);
   });
@@ -79,7 +79,7 @@ describe('categories', () => {
   it('keeps one set of built-in categories when a phone pushes them again', async () => {
     const owner = await createTestOwner(server);
 
-    await push(
+    await pushBatch(
       owner,
       (await pullType(owner, 'category')).map((category) => buildEdit(category)),
     );

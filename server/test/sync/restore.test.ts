@@ -11,11 +11,11 @@ import {
 } from '../support/sync-changes.ts';
 import {
   createRecord,
-  pull,
+  pullAllPages,
   pullData,
   pullRecord,
   pullType,
-  push,
+  pushBatch,
   pushApplied,
   pushOne,
 } from '../support/sync-client.ts';
@@ -71,11 +71,11 @@ function listContents({ records }) {
 it('resets a cursor from before the restore and names the new epoch', async () => {
   const { owner, createBackup, restoreBackup } = await createRestorableFleet();
   await createBackup();
-  const before = await pull(owner);
+  const before = await pullAllPages(owner);
 
   await restoreBackup();
 
-  const after = await pull(owner, before.cursor);
+  const after = await pullAllPages(owner, before.cursor);
   expect(after).toMatchObject({ reset: true, records: before.records });
   expect(after.epoch).not.toBe(before.epoch);
 });
@@ -84,11 +84,11 @@ it('does not reset a phone that is ahead of a backup restored without a new epoc
   const { owner, createBackup, restoreBackup } = await createRestorableFleet();
   await createBackup();
   await createRecord(owner, 'entry');
-  const { cursor } = await pull(owner);
+  const { cursor } = await pullAllPages(owner);
 
   await restoreBackup({ startsNewEpoch: false });
 
-  expect(await pull(owner, cursor)).toMatchObject({ reset: false, records: [] });
+  expect(await pullAllPages(owner, cursor)).toMatchObject({ reset: false, records: [] });
 });
 
 it("rebuilds a fleet from the records on the owner's phone", async () => {
@@ -99,12 +99,12 @@ it("rebuilds a fleet from the records on the owner's phone", async () => {
   const items = [{ type: 'commission', sourceId: trip.id, amountCents: 45_000 }];
   const settlement = buildChange('settlement', { driverId: trip.data.driverId, status: 'closed', items });
   await pushApplied(owner, buildChange('entry', { tripId: trip.id }), settlement, buildDeletion(deletedEntry));
-  const held = await pull(owner);
+  const held = await pullAllPages(owner);
   await restoreBackup();
 
-  await push(owner, buildRecoveryChanges(held));
+  await pushBatch(owner, buildRecoveryChanges(held));
 
-  expect(listContents(await pull(owner))).toEqual(listContents(held));
+  expect(listContents(await pullAllPages(owner))).toEqual(listContents(held));
 });
 
 it.each([
@@ -115,11 +115,11 @@ it.each([
   const truck = await createTruck();
   const trip = await createTrip(truck, STARTED);
   await createBackup();
-  await push(owner, [buildTruckChange(truck), buildEdit(trip, FINISHED)]);
-  const held = await pull(owner);
+  await pushBatch(owner, [buildTruckChange(truck), buildEdit(trip, FINISHED)]);
+  const held = await pullAllPages(owner);
   await restoreBackup();
 
-  await push(owner, buildRecoveryChanges(held));
+  await pushBatch(owner, buildRecoveryChanges(held));
 
   expect((await pullData(owner, truck)).odometerKm).toBe(100_600);
   expect(await pullType(owner, 'entry')).toMatchObject([{ data: { amountCents: 500_000 } }]);
@@ -158,10 +158,10 @@ it('serves a receipt that was uploaded after the backup', async () => {
   const { owner, createBackup, restoreBackup } = await createRestorableFleet();
   await createBackup();
   const { storageKey } = await attachTestFile(owner);
-  const held = await pull(owner);
+  const held = await pullAllPages(owner);
   await restoreBackup();
 
-  await push(owner, buildRecoveryChanges(held));
+  await pushBatch(owner, buildRecoveryChanges(held));
 
   expect((await owner.api.get(`/media/${storageKey}`)).status).toBe(200);
 });

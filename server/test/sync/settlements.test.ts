@@ -6,7 +6,7 @@ import {
   createTestFleetWithDriver,
   pullData,
   pullType,
-  push,
+  pushBatch,
   pushApplied,
   pushOne,
 } from '../support/sync-client.ts';
@@ -39,7 +39,7 @@ async function createFleetToSettle() {
 it('books the commission once when two phones close a settlement', async () => {
   const { owner, trip, closing, pullCommissions } = await createFleetToSettle();
 
-  await Promise.all([push(owner, [closing]), push(owner, [buildEdit(closing)])]);
+  await Promise.all([pushBatch(owner, [closing]), pushBatch(owner, [buildEdit(closing)])]);
 
   expect(await pullCommissions()).toMatchObject([
     {

@@ -6,7 +6,7 @@ import {
   pullData,
   pullRecord,
   pullType,
-  push,
+  pushBatch,
   pushApplied,
   pushOne,
 } from '../support/sync-client.ts';
@@ -116,7 +116,7 @@ describe('status', () => {
   it('keeps both trips that two phones started for one driver', async () => {
     const { owner, buildTrip } = await createTestFleet(server);
 
-    await Promise.all([push(owner, [buildTrip(STARTED)]), push(owner, [buildTrip(STARTED)])]);
+    await Promise.all([pushBatch(owner, [buildTrip(STARTED)]), pushBatch(owner, [buildTrip(STARTED)])]);
 
     expect((await pullType(owner, 'trip')).map(({ data }) => data.status)).toEqual(['active', 'active']);
   });

@@ -12,7 +12,7 @@ import {
 } from '../support/sync-changes.ts';
 import {
   createTestFleetWithDriver,
-  pull,
+  pullAllPages,
   pullData,
   pullRecord,
   pushApplied,
@@ -31,14 +31,14 @@ async function listStoredBatchIds(trip) {
 
 it('copies the newest figures to the trip and the driver without touching updatedAt', async () => {
   const { owner, driver, driverKey, trip } = await createTestFleetWithDriver(server, STARTED);
-  const { cursor } = await pull(owner);
+  const { cursor } = await pullAllPages(owner);
   const driverUpdatedAt = (await pullRecord(owner, driverKey)).updatedAt;
   const batch = buildTrackBatch(trip.id);
 
   await pushTrackBatches(driver, batch);
 
   const position = { lastLat: -18, lastLng: -50, lastSeenAt: batch.points[0].recordedAt };
-  expect((await pull(owner, cursor)).records).toMatchObject([
+  expect((await pullAllPages(owner, cursor)).records).toMatchObject([
     { type: 'driver', updatedAt: driverUpdatedAt, data: position },
     { type: 'trip', updatedAt: trip.updatedAt, data: { ...position, drivenKm: 40, progressKm: 38 } },
   ]);

@@ -122,9 +122,9 @@ describe('freight entry', () => {
   it('is read-only for a driver', async () => {
     const { session } = await createSignedInPhone({ trip: [buildActiveTrip()] }, buildAccount({ role: 'driver' }));
 
-    const edit = () => updateRecord(session, 'entry', 'freight-trip-1', { amountCents: 1 });
+    const editEntry = () => updateRecord(session, 'entry', 'freight-trip-1', { amountCents: 1 });
 
-    expect(edit).toThrow(expect.objectContaining({ code: 'read_only' }));
+    expect(editEntry).toThrow(expect.objectContaining({ code: 'read_only' }));
   });
 });
 

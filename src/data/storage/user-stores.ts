@@ -26,7 +26,7 @@ export function eraseUserStores(storage: KeyValueStorage, userId: string): void 
  * refill the stores of a deleted account.
  */
 export function guardWrites(store: KeyValueStore, isClosed = (): boolean => false): KeyValueStore {
-  function write(key: string, operation: () => void): void {
+  function runWrite(key: string, operation: () => void): void {
     if (isClosed()) throw new StorageWriteError(`cannot write key ${key}: the session is closed`);
     try {
       operation();
@@ -38,8 +38,8 @@ export function guardWrites(store: KeyValueStore, isClosed = (): boolean => fals
   return {
     getString: (key) => store.getString(key),
     getAllKeys: () => store.getAllKeys(),
-    set: (key, value) => write(key, () => store.set(key, value)),
-    remove: (key) => write(key, () => store.remove(key)),
-    clearAll: () => write('*', () => store.clearAll()),
+    set: (key, value) => runWrite(key, () => store.set(key, value)),
+    remove: (key) => runWrite(key, () => store.remove(key)),
+    clearAll: () => runWrite('*', () => store.clearAll()),
   };
 }

@@ -7,7 +7,7 @@ import type { MarkerKind } from './map-content';
 
 // Each marker is a square whose centre is the marked position.
 
-export const MARKER_SIZE = 56;
+const MARKER_SIZE = 56;
 const CENTER = MARKER_SIZE / 2;
 const ICON_SIZE = 18;
 

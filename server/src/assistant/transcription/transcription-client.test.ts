@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { startJsonServer, startLoopbackServer } from '../../../test/support/loopback-server.ts';
 import { createTranscriptionClient } from './transcription-client.ts';
 
-function transcribe(baseUrl, timeoutMs?) {
+function transcribeSample(baseUrl, timeoutMs?) {
   const recording = { content: Buffer.from('audio bytes'), mime: 'audio/mp4', language: 'pt-BR' } as const;
   return createTranscriptionClient({ baseUrl, model: 'whisper-1', timeoutMs })(recording);
 }
@@ -11,7 +11,7 @@ describe('transcription client', () => {
   it('posts the file, model and language as multipart form data', async () => {
     const { url, requests } = await startJsonServer(200, { text: 'Almoço 35 reais.' });
 
-    await transcribe(url);
+    await transcribeSample(url);
 
     const { file, ...fields } = Object.fromEntries(await requests[0].content.formData());
     expect(requests[0].path).toBe('/v1/audio/transcriptions');
@@ -22,7 +22,7 @@ describe('transcription client', () => {
   it('gives the trimmed transcript', async () => {
     const { url } = await startJsonServer(200, { text: ' Almoço 35 reais.\n' });
 
-    expect(await transcribe(url)).toEqual({ text: 'Almoço 35 reais.' });
+    expect(await transcribeSample(url)).toEqual({ text: 'Almoço 35 reais.' });
   });
 
   it.each([
@@ -35,12 +35,12 @@ describe('transcription client', () => {
   ])('rejects %s', async (_case, status, body, expectedCode) => {
     const { url } = await startJsonServer(status, body);
 
-    await expect(transcribe(url)).rejects.toMatchObject({ code: expectedCode });
+    await expect(transcribeSample(url)).rejects.toMatchObject({ code: expectedCode });
   });
 
   it('times out when the server does not answer', async () => {
     const { url } = await startLoopbackServer(() => undefined);
 
-    await expect(transcribe(url, 50)).rejects.toMatchObject({ code: 'service_unavailable' });
+    await expect(transcribeSample(url, 50)).rejects.toMatchObject({ code: 'service_unavailable' });
   });
 });
