@@ -19,7 +19,7 @@ async function loadDemoAccount(server, { email }) {
   }
   const listRecords = (type) =>
     records.filter((record) => record.type === type).map(({ id, data }) => ({ id, ...data }));
-  return { api, records, list };
+  return { api, records, listRecords };
 }
 
 function calculateCostRatio(entries) {
@@ -45,16 +45,16 @@ describe('demo data', () => {
   });
 
   it('puts the trucker 62% of the way from Sorriso to Santos', () => {
-    const trip = trucker.list('trip').find(({ status }) => status === 'active');
+    const trip = trucker.listRecords('trip').find(({ status }) => status === 'active');
 
     expect(trip).toMatchObject({ originName: 'Sorriso, MT', destName: 'Santos, SP', routeSource: 'road' });
     expect(trip.progressKm / trip.routeKm).toBeCloseTo(0.62);
   });
 
   it('gives the trucker exactly one trip at a loss', () => {
-    const entries = trucker.list('entry');
+    const entries = trucker.listRecords('entry');
     const ratios = trucker
-      .list('trip')
+      .listRecords('trip')
       .map((trip) => calculateCostRatio(entries.filter(({ tripId }) => tripId === trip.id)));
 
     expect(ratios.filter((ratio) => ratio > 1)).toHaveLength(1);
@@ -62,7 +62,7 @@ describe('demo data', () => {
 
   it('keeps trip costs between 55% and 75% of the freight', () => {
     for (const account of [trucker, fleet]) {
-      const ratio = calculateCostRatio(account.list('entry').filter(({ tripId }) => tripId));
+      const ratio = calculateCostRatio(account.listRecords('entry').filter(({ tripId }) => tripId));
 
       expect(ratio).toBeGreaterThan(0.55);
       expect(ratio).toBeLessThan(0.75);
@@ -70,14 +70,16 @@ describe('demo data', () => {
   });
 
   it("sets the truck's odometer to its reading at the last delivery", () => {
-    const activeTrip = trucker.list('trip').find(({ status }) => status === 'active');
-    const readings = trucker.list('entry').map((entry) => (entry.tripId === activeTrip.id ? 0 : entry.odometerKm));
+    const activeTrip = trucker.listRecords('trip').find(({ status }) => status === 'active');
+    const readings = trucker
+      .listRecords('entry')
+      .map((entry) => (entry.tripId === activeTrip.id ? 0 : entry.odometerKm));
 
-    expect(trucker.list('truck')[0].odometerKm).toBe(Math.max(...readings));
+    expect(trucker.listRecords('truck')[0].odometerKm).toBe(Math.max(...readings));
   });
 
   it('serves an attached receipt', async () => {
-    const [{ storageKey }] = trucker.list('attachment');
+    const [{ storageKey }] = trucker.listRecords('attachment');
 
     const response = await trucker.api.get(`/media/${storageKey}`);
 
@@ -85,13 +87,15 @@ describe('demo data', () => {
   });
 
   it('leaves one driver of the fleet with an unused invite', () => {
-    expect(fleet.list('driver').filter(({ inviteCode }) => inviteCode)).toMatchObject([{ id: 'rafael', userId: null }]);
+    expect(fleet.listRecords('driver').filter(({ inviteCode }) => inviteCode)).toMatchObject([
+      { id: 'rafael', userId: null },
+    ]);
   });
 
   it("shows the fleet's driver only his own trips", async () => {
     const driver = await loadDemoAccount(server, DEMO_LOGINS.fleetDriver);
 
-    expect(new Set(driver.list('trip').map(({ driverId }) => driverId))).toEqual(new Set(['carlos']));
+    expect(new Set(driver.listRecords('trip').map(({ driverId }) => driverId))).toEqual(new Set(['carlos']));
   });
 });
 
@@ -106,7 +110,7 @@ describe('an interrupted seed', () => {
 
     await seedDemoData(server.dependencies, NOW);
 
-    expect((await loadDemoAccount(server, DEMO_LOGINS.independentTrucker)).list('attachment')).toHaveLength(3);
+    expect((await loadDemoAccount(server, DEMO_LOGINS.independentTrucker)).listRecords('attachment')).toHaveLength(3);
   });
 });
 
@@ -119,7 +123,7 @@ describe('demo data early in a month', () => {
     await seedDemoData(server.dependencies, new Date(`2026-05-${dayAndTime}:00-03:00`));
 
     for (const login of [DEMO_LOGINS.independentTrucker, DEMO_LOGINS.fleetOwner]) {
-      const entries = (await loadDemoAccount(server, login)).list('entry');
+      const entries = (await loadDemoAccount(server, login)).listRecords('entry');
       expect(calculateCostRatio(entries.filter(({ occurredAt }) => occurredAt >= monthStart))).toBeLessThan(1);
     }
   });
