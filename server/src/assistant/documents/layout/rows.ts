@@ -1,7 +1,7 @@
 import { median } from 'es-toolkit';
 import { foldText } from '../../../text/fold-text.ts';
 import { createSkeleton, findPhrase, type Skeleton } from './phrase-search.ts';
-import type { TextBox, TextPage } from './text-box.ts';
+import { isPdfText, type TextBox, type TextPage } from './text-box.ts';
 
 /** Neighbouring boxes of one row with no column gap between them. */
 export interface Cell extends TextBox {
@@ -61,7 +61,7 @@ function mergeWords(boxes: TextBox[]): TextBox[] {
     const previous = merged.at(-1);
     if (previous && box.left - previous.right < Math.min(box.height, previous.height) * MAX_WORD_GAP) {
       // A PDF may split a word into runs; OCR boxes overlap even across a space.
-      const isSameWord = box.digitConfidence === 1 && Math.abs(box.left - previous.right) < box.height * MAX_LETTER_GAP;
+      const isSameWord = isPdfText(box) && Math.abs(box.left - previous.right) < box.height * MAX_LETTER_GAP;
       previous.text += isSameWord ? box.text : ` ${box.text}`;
       previous.right = box.right;
       previous.digitConfidence = Math.min(previous.digitConfidence, box.digitConfidence);
@@ -81,7 +81,7 @@ function repairWords(text: string): string {
 
 function createCell(box: TextBox, rowIndex: number): Cell {
   const spacedText = box.text.replace(/\s+/g, ' ').trim();
-  const text = box.digitConfidence < 1 ? repairWords(spacedText) : spacedText;
+  const text = isPdfText(box) ? spacedText : repairWords(spacedText);
   const foldedText = text.toLowerCase().replace(/[^ -~]/g, (character) => foldText(character)[0] ?? ' ');
   return { ...box, text, foldedText, skeleton: createSkeleton(foldedText), rowIndex };
 }

@@ -1,3 +1,6 @@
+/** OCR never reports this value. */
+export const PDF_TEXT_CONFIDENCE = 1;
+
 /** A rotated rectangle. `angle` is the reading direction in radians, clockwise from the x axis; y grows downwards. */
 export interface Region {
   centerX: number;
@@ -10,7 +13,7 @@ export interface Region {
 /** A run of text where the OCR engine or the PDF places it. */
 export interface TextRegion extends Region {
   text: string;
-  /** Probability of the least certain digit, from 0 to 1; exactly 1 only for a PDF's own text. */
+  /** Probability of the least certain digit, from 0 to 1. */
   digitConfidence: number;
 }
 
@@ -25,6 +28,11 @@ export interface TextBox {
 }
 
 export type TextPage = TextBox[];
+
+/** A PDF's own text is exact, so the rules that repair or doubt a reading skip it. */
+export function isPdfText(box: TextBox): boolean {
+  return box.digitConfidence === PDF_TEXT_CONFIDENCE;
+}
 
 export function joinPageTexts(pages: TextPage[]): string {
   return pages.flatMap((page) => page.map((box) => box.text)).join(' ');

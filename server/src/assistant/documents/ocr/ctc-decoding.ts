@@ -12,7 +12,7 @@ export interface DecodedLine {
 }
 
 const BLANK_CLASS_INDEX = 0;
-/** 1 is reserved for a PDF's own text. */
+/** Below `PDF_TEXT_CONFIDENCE`. */
 const MAX_DIGIT_CONFIDENCE = 0.999;
 /** The model was trained mostly on Chinese and underrates spaces, so a faint one counts. */
 const MIN_SPACE_PROBABILITY = 0.015;

@@ -1,4 +1,3 @@
-import { median } from 'es-toolkit';
 import { type InferenceSession, Tensor } from 'onnxruntime-node';
 import type { Region } from '../layout/text-box.ts';
 import { type GrayImage, resizeImage } from './gray-image.ts';
@@ -7,9 +6,6 @@ import { findRegions } from './probability-regions.ts';
 /** Time and memory of detection grow with this; recognition still crops from the full image. */
 const DETECTION_PIXEL_COUNT = 1_200_000;
 const MAX_UPSCALE = 2;
-/** Median line height, in pixels of the model's input, above which a retry shrinks the image instead of enlarging it. */
-const LARGE_LINE_HEIGHT = 20;
-const RETRY_ZOOMS = { smallText: 1.4, largeText: 0.55 };
 /** The model needs both sides to be multiples of this. */
 const SIDE_MULTIPLE = 32;
 /** ImageNet statistics, with which the model was trained. */
@@ -42,19 +38,9 @@ function scaleRegion(region: Region, scaleX: number, scaleY: number): Region {
   };
 }
 
-function getInputScale(image: GrayImage): number {
-  return Math.min(MAX_UPSCALE, Math.sqrt(DETECTION_PIXEL_COUNT / (image.width * image.height)));
-}
-
-/** The model misses small print, and breaks up large or tightly spaced lines; `regions` tell which is more likely. */
-export function chooseRetryZoom(image: GrayImage, regions: Region[]): number {
-  const lineHeight = median(regions.map((region) => region.height)) * getInputScale(image);
-  return lineHeight < LARGE_LINE_HEIGHT ? RETRY_ZOOMS.smallText : RETRY_ZOOMS.largeText;
-}
-
-/** Returns the text lines of `image`, in its pixels. `zoom` multiplies the sides of the model's input. */
-export async function detectRegions(session: InferenceSession, image: GrayImage, zoom = 1): Promise<Region[]> {
-  const scale = getInputScale(image) * zoom;
+/** Returns the text lines of `image`, in its pixels. */
+export async function detectRegions(session: InferenceSession, image: GrayImage): Promise<Region[]> {
+  const scale = Math.min(MAX_UPSCALE, Math.sqrt(DETECTION_PIXEL_COUNT / (image.width * image.height)));
   const [width, height] = [roundSide(image.width * scale), roundSide(image.height * scale)];
   const outputs = await session.run({ x: createInputTensor(await resizeImage(image, width, height)) });
   const values = outputs[session.outputNames[0]!]!.data as Float32Array;

@@ -1,6 +1,6 @@
 import { getResolvedPDFJS } from 'unpdf';
 import { deskewRegions } from '../layout/deskew.ts';
-import type { TextPage, TextRegion } from '../layout/text-box.ts';
+import { PDF_TEXT_CONFIDENCE, type TextPage, type TextRegion } from '../layout/text-box.ts';
 import { type PdfDocument, readPdf } from './pdf-document.ts';
 
 type Matrix = [number, number, number, number, number, number];
@@ -16,7 +16,7 @@ function createTextRegion(text: string, width: number, [a, b, c, d, x, y]: Matri
   const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
   return {
     text: text.normalize('NFC').replace(/\p{Cc}/gu, ' '),
-    digitConfidence: 1,
+    digitConfidence: PDF_TEXT_CONFIDENCE,
     centerX: x + (width / 2) * cos + height * CENTER_ABOVE_BASELINE * sin,
     centerY: y + (width / 2) * sin - height * CENTER_ABOVE_BASELINE * cos,
     width,

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { partition, sumBy } from 'es-toolkit';
 import { type Cell, containsPhrase, type Row } from '../layout/rows.ts';
 import {
   CASH_LABELS,
@@ -60,13 +60,19 @@ function sumItems(itemRows: Row[]): number | null {
   // An item that wraps ends its first row with the unit price, short of the totals column.
   const columnRight = Math.max(...lastAmounts.map(({ cell }) => cell.right));
   const amounts = lastAmounts.filter(({ cell }) => columnRight - cell.right < cell.height * MAX_COLUMN_OFFSET);
-  const discounts = amounts.filter(({ cell }) => /^-\s?\d/.test(cell.foldedText));
-  return amounts.length > 0 ? sumCents(amounts) - 2 * sumCents(discounts) : null;
+  const [discounts, charges] = partition(amounts, ({ cell }) => /^-\s?\d/.test(cell.foldedText));
+  return amounts.length > 0 ? sumCents(charges) - sumCents(discounts) : null;
 }
 
 function isPayment(row: Row): boolean {
   const namesMethod = containsPhrase(row, PAYMENT_LABELS) || SHORT_PAYMENT_PATTERN.test(row.foldedText);
   return namesMethod && !FOOTER_PATTERN.test(row.foldedText) && findAmounts(row.cells).length > 0;
+}
+
+/** Some layouts print the total beside the payment, in the same row. */
+function getPaymentAmount(row: Row): PrintedAmount[] {
+  const cells = row.cells.filter((cell, index) => index === 0 || !containsPhrase(cell, ['total']));
+  return findAmounts(cells).slice(-1);
 }
 
 /** Payments are adjacent rows; a card slip printed further down repeats one of them. */
@@ -82,7 +88,9 @@ export function calculateAmountChecks(rows: Row[]): AmountChecks {
   const totalsRows = rows.slice(totalsRowIndex);
   const paymentRows = findPaymentRows(totalsRows);
   const payments =
-    paymentRows.length > 0 ? getRowAmounts(paymentRows) : findLabelledAmounts(rows, PAYMENT_SUM_LABELS).slice(0, 1);
+    paymentRows.length > 0
+      ? paymentRows.flatMap(getPaymentAmount)
+      : findLabelledAmounts(rows, PAYMENT_SUM_LABELS).slice(0, 1);
   const tenderedCents = sumCents(payments);
   const changeAmount = getRowAmounts(totalsRows.filter((row) => containsPhrase(row, CHANGE_LABELS)))[0];
   const adjustmentRows = totalsRows.slice(0, paymentRows[0] ? totalsRows.indexOf(paymentRows[0]) : undefined);

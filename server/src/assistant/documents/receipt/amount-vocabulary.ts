@@ -25,6 +25,7 @@ export const AMOUNT_LABELS: Record<DocumentType, LabelRanking> = {
   ],
   transfer: [
     [...PAID, 'valor do pix', 'valor da transferencia', 'valor transferido', 'valor enviado', 'valor da transacao'],
+    ['valor arrecadado', 'valor debitado', 'valor creditado', 'valor do deposito', 'valor da operacao'],
     ['valor', 'valor final'],
     TOTAL,
     ['valor do documento', 'valor original'],
@@ -45,7 +46,8 @@ export const AMOUNT_LABELS: Record<DocumentType, LabelRanking> = {
 export const OTHER_FIGURE_PATTERN =
   /s[uv]b|q[ti]de?|quant|trib|impost|desc|acresc|troco|icms|iss|base|aprox|unit|peso|econom|saldo|limite|juros|multa|taxa|frete|carga|parcela|ponto/;
 
-/** In the header of an item table, "VALOR TOTAL" names a column. */
+/** In the header of an item table, these labels name a column instead of the amount. */
+export const ITEM_COLUMN_NAMES = ['valor', 'total', 'valor total', 'valor liquido'];
 export const ITEM_HEADER_PATTERN = /descri|\bq[ti]de?\b|quant|unit|\bcod|\bncm|\bcfop/;
 
 /** Rows whose amount is never the one paid. */

@@ -59,6 +59,12 @@ describe('the amount of a form or a slip', () => {
     expect(entry.amountCents).toBe(18000);
   });
 
+  it("is a tax payment's collected amount, not its principal", () => {
+    const entry = readPdfText('COMPROVANTE DE PAGAMENTO\nVALOR PRINCIPAL: R$ 900,00\nVALOR ARRECADADO: R$ 945,00');
+
+    expect(entry.amountCents).toBe(94500);
+  });
+
   it("is a card slip's amount, not one instalment", () => {
     expect(readOcrText('VIA CLIENTE\nVALOR:  1.450,00\n3 PARCELAS DE R$ 483,33').amountCents).toBe(145000);
   });

@@ -37,7 +37,7 @@ export const EXPENSE_CATEGORY_WORDS: CategoryWords[] = [
       'recapa lava_jato lava_rapido guincho funilaria freios diesel lubrificantes',
     ),
     items: createWordPattern(
-      'pneu recapagem borracharia alinhamento balanceamento lubrific filtro_de_(?:oleo|ar|comb) filtro_(?:diesel|comb)',
+      'pneu recapagem borracharia alinhamento balanceamento lubrific lubrax filtro_de_(?:oleo|ar|comb) filtro_(?:diesel|comb)',
       'troca_de_oleo oleo_(?:de_)?motor 15w graxa freio embreagem amortecedor rolamento correia radiador retentor',
       'abracadeira servicos?_mecanic lavagem guincho cuica farol tacografo virabrequim bico_injetor camara_de_ar',
     ),
@@ -45,7 +45,7 @@ export const EXPENSE_CATEGORY_WORDS: CategoryWords[] = [
   {
     categoryId: 'food',
     merchant: createWordPattern(
-      'restaurant churrasc lanch padaria panific pizza [a-z]*mercad(?:os?\\b(?!_pago|_livre)|inho) mercearia cafe bar\\b grill',
+      'restaurant churrasc lanch padaria panific pizza [a-z]*[mnh]ercad(?:os?\\b(?!_pago|_livre)|inho) mercearia cafe bar\\b grill',
       'aliment atacad hortifrut acougue conveniencia pastel burger cantina emporio sorvet petisc bebidas carrefour assai',
     ),
     items: createWordPattern(

@@ -9,7 +9,7 @@ const BOILERPLATE_PATTERN = new RegExp(
     'danf|dacte|docu[mn]ento|auxiliar|nota ?fiscal|cupom|eletronic|nf[cs]?-e|comprovante|recibo|consumidor|extrato',
     'cnpj|cpf|inscri|chave|codigo|descri|emissao|emitente|endereco|municipio|\\bserie|\\bmodal|agencia|vencimento|institui',
     'via ?(do )?(cliente|estab)|credito|debito|total|valor|numero|telefone|e-mail|www|prefeitura|protocolo|^rodoviario$|^item|bem.?vindo|assinatura',
-    String.raw`^(rua|av|avenida|rod|rodovia|estrada|r|data|nome|dados|conta|tipo|end|bairro|fone|cep)\b`,
+    String.raw`^(rua|a[uv]|a[uv]enida|rod|rodo[uv]ia|estrada|r|jd|data|nome|dados|conta|tipo|end|bairro|fone|cep)\b`,
     '^(cielo|rede|stone|getnet|pagbank|visa|elo|[mh]aster ?ca.d)$|://|benefici|cedente|pagador|sacado|simples nacional',
   ].join('|'),
 );
@@ -30,7 +30,7 @@ const GENERIC_WORDS = new Set([
 export function cleanName(text: string): string {
   return text
     .replace(/^(nome|raz[aã]o social)\s*:?/i, '')
-    .replace(/(CNPJ|CPF)?[\s:]*[\d*][\d*./ -]{9,}/gi, ' ')
+    .replace(/(CNP ?J|CPF)?[\s:]*[\d*][\d*./ -]{9,}/gi, ' ')
     .replace(/^[^\p{Letter}\d]+|[\s,:(-]+$/gu, '')
     .slice(0, LIMITS.maxNameLength);
 }

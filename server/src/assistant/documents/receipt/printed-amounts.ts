@@ -1,7 +1,7 @@
 import { findLabels, getCellsBelow, getCellsToTheRight, type Label } from '../layout/labels.ts';
 import { repairDigits } from '../layout/printed-dates.ts';
 import type { Cell, Row } from '../layout/rows.ts';
-import { AMOUNT_LABELS, ITEM_HEADER_PATTERN, OTHER_FIGURE_PATTERN } from './amount-vocabulary.ts';
+import { AMOUNT_LABELS, ITEM_COLUMN_NAMES, ITEM_HEADER_PATTERN, OTHER_FIGURE_PATTERN } from './amount-vocabulary.ts';
 import type { DocumentType } from './document-type.ts';
 
 export interface PrintedAmount {
@@ -21,6 +21,7 @@ const LEADING_AMOUNT_PATTERN = new RegExp(`^${FILLER}(${NUMBER})`);
 const MAX_DISPLACEMENT = 1.1;
 /** An amount that nothing else on the document confirms needs this OCR probability for each digit. */
 const MIN_UNCONFIRMED_CONFIDENCE = 0.7;
+const MAX_QUALIFIER_LENGTH = 20;
 
 function parseCents(numberText: string): number {
   return Number(numberText.replace(/\D/g, ''));
@@ -63,14 +64,19 @@ function readLabelValue(rows: Row[], label: Label, isColumnName: boolean): Print
   return findDisplacedAmount(rows, label) ?? readFirstValue(getCellsBelow(rows, label));
 }
 
+/** Only the words just before the label qualify it; those before an earlier number belong to that number. */
+function isOtherFigure({ prefix }: Label): boolean {
+  const textAfterLastDigit = prefix.replace(/^.*\d/, '');
+  return OTHER_FIGURE_PATTERN.test(textAfterLastDigit.slice(-MAX_QUALIFIER_LENGTH));
+}
+
 /** Returns the non-zero amounts that stand after, beside or under one of `phrases`, when it is the whole label. */
 export function findLabelledAmounts(rows: Row[], phrases: string[]): PrintedAmount[] {
   const amounts = phrases.flatMap((phrase) =>
     findLabels(rows, [phrase]).flatMap((label) => {
-      if (OTHER_FIGURE_PATTERN.test(label.prefix.split(/\d/).at(-1)!.slice(-20))) return [];
+      if (isOtherFigure(label)) return [];
       const isColumnName =
-        /^(valor|total|valor total|valor liquido)$/.test(phrase) &&
-        ITEM_HEADER_PATTERN.test(rows[label.cell.rowIndex]!.foldedText);
+        ITEM_COLUMN_NAMES.includes(phrase) && ITEM_HEADER_PATTERN.test(rows[label.cell.rowIndex]!.foldedText);
       return readLabelValue(rows, label, isColumnName) ?? [];
     }),
   );

@@ -27,6 +27,10 @@ describe('the date', () => {
     expect(entry.date).toBe('2027-01-10');
   });
 
+  it('is null for a boleto that is not yet due', () => {
+    expect(readPdfText('Recibo do Pagador\nVencimento: 12/01/2027\nValor: 10,00').date).toBeNull();
+  });
+
   it('has its time from a later row', () => {
     expect(readReceipt({ footer: 'DATA 30.12.2026\nHORA 17:02' }).time).toBe('17:02');
   });
@@ -63,6 +67,8 @@ describe('the category', () => {
     ['AUTO POSTO EXEMPLO', 'ARLA 32', 'fuel'],
     ['AUTO POSTO EXEMPLO', 'REFEICAO', 'food'],
     ['AUTO POSTO EXEMPLO', 'FILTRO DIESEL', 'maintenance'],
+    ['AUTO POSTO EXEMPLO', 'LUBRAX ATF 1 LT', 'maintenance'],
+    ['SUPERHERCADO CENTRAL', 'VASSOURA', 'food'],
     ['SUL DIESEL PECAS', 'JUNTA', 'maintenance'],
     ['HOTEL DA SERRA', 'DIARIA\nAGUA MINERAL', 'lodging'],
     ['PAPELARIA CENTRAL', 'CANETA', 'other'],
@@ -76,6 +82,10 @@ describe('the note', () => {
     const entry = readReceipt({ header: 'CNPJ: 11.222.333/0001-81 AUTO POSTO DA SERRA LTDA' });
 
     expect(entry.note).toBe('Auto Posto da Serra Ltda');
+  });
+
+  it('is not a misread highway address', () => {
+    expect(readReceipt({ header: 'DROGARIA CENTRAL\nRODOUIA RAPOSO TAUARES, COTIA SA' }).note).toBe('Drogaria Central');
   });
 });
 
@@ -119,6 +129,14 @@ describe('extractEntries', () => {
     const pages = [createInvoicePage(ACCESS_KEY, '10,00'), createInvoicePage(ACCESS_KEY, '10,00')];
 
     expect(extractEntries(pages, RECEIPT_CONTEXT).map((entry) => entry.amountCents)).toEqual([1000]);
+  });
+
+  it('gives an entry without an amount for a recibo whose handwriting is unread', () => {
+    expect(readOcrText('RECIBO\nCNPJ 11.222.333/0001-81\nValor').amountCents).toBeNull();
+  });
+
+  it('gives an entry for an untitled bill whose misread total is confirmed', () => {
+    expect(readOcrText('SUBTUTAL  99,00\nTUTAL  99,00').amountCents).toBe(9900);
   });
 
   it.each([

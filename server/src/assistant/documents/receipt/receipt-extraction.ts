@@ -14,6 +14,8 @@ import { formatName } from './party-names.ts';
 import { findAmounts, findTotals } from './printed-amounts.ts';
 import { createReceiptKey, findCnpj } from './receipt-key.ts';
 
+const MIN_RECEIPT_SIGN_COUNT = 2;
+
 /** Starts a document at each page that has an access key of its own, other than the previous document's. */
 function splitDocuments(pages: TextPage[]): TextPage[][] {
   if (pages.length === 1) return [pages];
@@ -33,10 +35,15 @@ function splitDocuments(pages: TextPage[]): TextPage[][] {
   return documents.map((document) => document.pages);
 }
 
+/** A receipt with an illegible amount still gives a draft, which keeps the photo and asks for the amount. */
 function isReceipt(rows: Row[], type: DocumentType): boolean {
-  const hasAmounts = rows.some((row) => findAmounts(row.cells).length > 0);
-  if (type !== 'unknown') return hasAmounts || extractAmountCents(rows, type) !== null;
-  return hasAmounts && (findCnpj(rows) !== null || findTotals(rows, type).length > 0);
+  const signs = [
+    type !== 'unknown',
+    rows.some((row) => findAmounts(row.cells).length > 0),
+    findCnpj(rows) !== null,
+    findTotals(rows, type).length > 0,
+  ];
+  return signs.filter(Boolean).length >= MIN_RECEIPT_SIGN_COUNT || extractAmountCents(rows, type) !== null;
 }
 
 function extractEntry(rows: Row[], type: DocumentType, { today, accountName }: ReceiptContext): ExtractedEntry {
@@ -56,7 +63,10 @@ function extractEntry(rows: Row[], type: DocumentType, { today, accountName }: R
     odometerKm: categoryId === 'fuel' || categoryId === 'maintenance' ? extractOdometerKm(rows) : undefined,
     paymentType,
   };
-  return { ...entry, receiptKey: createReceiptKey(rows, type, entry) };
+  const receiptKey = createReceiptKey(rows, type, entry);
+  // A boleto paid before its due date is an expense of today. Its key still uses the printed date.
+  const isNotYetDue = type === 'boleto' && entry.date !== null && entry.date > today;
+  return isNotYetDue ? { ...entry, receiptKey, date: null, time: null } : { ...entry, receiptKey };
 }
 
 /** Returns one entry for each receipt in `pages`. */

@@ -5,7 +5,7 @@ import { joinRows, type Row } from '../layout/rows.ts';
 import { findAccessKey, findBoletoLine, findNfseKey, findPixId } from './document-keys.ts';
 import type { DocumentType } from './document-type.ts';
 
-const CNPJ_PATTERN = /\d\d[., ]{0,2}\d{3}[., ]{0,2}\d{3} ?\/ ?\d{4} ?- ?\d\d/;
+const CNPJ_PATTERN = /\d\d[., ]{0,2}\d{3}[., ]{0,2}\d{3} ?[/-] ?\d{4} ?- ?\d\d/;
 const HASH_LENGTH = 32;
 
 function findPrintedKey(rows: Row[], type: DocumentType): string | null {

@@ -102,6 +102,32 @@ describe('the amount of a till receipt', () => {
     expect(amountCents).toBeNull();
   });
 
+  it('has two decimals when a fuel station prints three', () => {
+    const amountCents = readTillAmount(`
+      Qtd Total de Itens       1,000
+      Valor a Pagar R$     1.252,500
+      Dinheiro             1.252,500`);
+
+    expect(amountCents).toBe(125250);
+  });
+
+  it('is the total printed in the same row as the cash', () => {
+    const amountCents = readTillAmount(`
+      DINHEIRO  R$ 50,00     TOTAL R$ 33,70
+      TROCO     R$ 16,30`);
+
+    expect(amountCents).toBe(3370);
+  });
+
+  it("is a repeated payment with cents when the total's label is hidden", () => {
+    const amountCents = readTillAmount(`
+                    154,30
+                VALOR PAGO
+                    154,30`);
+
+    expect(amountCents).toBe(15430);
+  });
+
   it('is null when a doubtful reading has nothing to confirm it', () => {
     expect(readTillAmount('\nTOTAL R$  68,00~')).toBeNull();
   });

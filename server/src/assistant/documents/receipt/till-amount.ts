@@ -1,6 +1,7 @@
-import { maxBy } from 'es-toolkit';
+import { isNotNil, maxBy } from 'es-toolkit';
 import { distance } from 'fastest-levenshtein';
-import { containsPhrase, type Row, shearRows } from '../layout/rows.ts';
+import { containsPhrase, createRows, type Row, shearRows } from '../layout/rows.ts';
+import { isPdfText } from '../layout/text-box.ts';
 import { type AmountChecks, calculateAmountChecks } from './amount-checks.ts';
 import { OTHER_FIGURE_PATTERN } from './amount-vocabulary.ts';
 import type { DocumentType } from './document-type.ts';
@@ -61,25 +62,26 @@ function isRefutedByItems(cents: number, { subtotalCents, itemSumCents, adjustme
   return isMisreadingOf(cents, subtotalCents + adjustmentCents) && cents !== subtotalCents + adjustmentCents;
 }
 
+/** Cash in whole reais with no change printed may be the banknotes handed over, not the amount. */
+function isRoundCash({ paidCents, mayIncludeChange }: AmountChecks): boolean {
+  return mayIncludeChange && paidCents !== null && paidCents % 100 === 0;
+}
+
 function isContradictedByPayments(rows: Row[], { cents, cell }: PrintedAmount, checks: AmountChecks): boolean {
-  const { paidCents, mayIncludeChange, itemSumCents, adjustmentCents } = checks;
-  const isPdfText = cell.digitConfidence === 1;
-  if (paidCents === null || isPdfText || countPrints(rows.slice(cell.rowIndex + 1), cents) > 0) return false;
-  const isRoundCash = mayIncludeChange && paidCents % 100 === 0;
-  if (isRoundCash && paidCents > cents && paidCents - cents < MAX_CHANGE_CENTS) return false;
-  return (
-    cell.digitConfidence < MIN_CONTRADICTED_CONFIDENCE ||
-    isMisreadingOf(cents, paidCents) ||
-    countPrints(rows, paidCents) > 1 ||
-    cents < ((itemSumCents ?? 0) + adjustmentCents) / 2
-  );
+  const { paidCents, itemSumCents, adjustmentCents } = checks;
+  if (paidCents === null || isPdfText(cell) || countPrints(rows.slice(cell.rowIndex + 1), cents) > 0) return false;
+  if (isRoundCash(checks) && paidCents > cents && paidCents - cents < MAX_CHANGE_CENTS) return false;
+  const isTotalDoubtful = cell.digitConfidence < MIN_CONTRADICTED_CONFIDENCE || isMisreadingOf(cents, paidCents);
+  const isPaymentRepeated = countPrints(rows, paidCents) > 1;
+  const isFarBelowItems = cents < ((itemSumCents ?? 0) + adjustmentCents) / 2;
+  return isTotalDoubtful || isPaymentRepeated || isFarBelowItems;
 }
 
 function chooseUnconfirmedAmount(rows: Row[], totals: PrintedAmount[], checks: AmountChecks): number | null {
-  const { paidCents, adjustmentCents, itemSumCents, mayIncludeChange } = checks;
+  const { paidCents, adjustmentCents, itemSumCents } = checks;
   const total = maxBy(totals, ({ cell }) => cell.rowIndex);
   if (!total) {
-    const isPaymentRepeated = paidCents !== null && !mayIncludeChange && countPrints(rows, paidCents) > 1;
+    const isPaymentRepeated = paidCents !== null && !isRoundCash(checks) && countPrints(rows, paidCents) > 1;
     return isPaymentRepeated ? paidCents : null;
   }
   // The total may be the one before discounts and surcharges.
@@ -102,22 +104,29 @@ function readTillFigures(rows: Row[], type: DocumentType): { totals: PrintedAmou
   };
 }
 
+function findPaidTotal(rows: Row[], type: DocumentType): number | undefined {
+  const { totals, checks } = readTillFigures(rows, type);
+  return totals.find(({ cents }) => cents === checks.paidCents)?.cents;
+}
+
 /** Curled paper moves the column of amounts against its labels. The right alignment makes total and payment agree. */
 function findRealignedAmount(rows: Row[], type: DocumentType): number | undefined {
-  for (const offset of COLUMN_OFFSETS) {
-    const { totals, checks } = readTillFigures(shearRows(rows, offset), type);
-    const total = totals.find(({ cents }) => cents === checks.paidCents);
-    if (total) return total.cents;
-  }
-  return undefined;
+  return COLUMN_OFFSETS.map((offset) => findPaidTotal(shearRows(rows, offset), type)).find(isNotNil);
+}
+
+/** Some fuel stations print every amount with the pump's three decimals, so R$ 52 is "52,000". */
+function removeThirdDecimals(rows: Row[]): Row[] {
+  const cells = rows.flatMap((row) => row.cells);
+  return createRows([cells.map((cell) => ({ ...cell, text: cell.text.replace(/(\d,\d\d)0$/, '$1') }))]);
 }
 
 /** Cross-checks the total of an NFC-e, SAT or ECF receipt against its payments, adjustments and items. */
 export function chooseTillAmount(rows: Row[], type: DocumentType): number | null {
   const { totals, checks } = readTillFigures(rows, type);
-  const isOcrText = rows.some((row) => row.cells.some((cell) => cell.digitConfidence < 1));
+  const isOcrText = rows.some((row) => !row.cells.every(isPdfText));
   const cents =
     findConfirmedAmount(totals, checks) ??
+    findPaidTotal(removeThirdDecimals(rows), type) ??
     (isOcrText ? findRealignedAmount(rows, type) : undefined) ??
     chooseUnconfirmedAmount(rows, totals, checks);
   return cents !== null && isOcrText && isRefutedByItems(cents, checks) ? null : cents;
