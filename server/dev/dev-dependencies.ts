@@ -22,9 +22,12 @@ export const devVariablesSchema = sharedVariablesSchema.extend({
   SIGN_UPS_PER_IP_PER_HOUR: SIGN_UPS_PER_IP_PER_HOUR.unwrap().default(100_000),
 });
 
+export function getMediaDirectory(databaseUrl: string): string {
+  return fileURLToPath(new URL(`../.data/media/${getDatabaseName(databaseUrl)}`, import.meta.url));
+}
+
 export function createDevDependencies(config: z.infer<typeof devVariablesSchema>, mailer: Mailer): Dependencies {
   const logger = createLogger(config.LOG_LEVEL);
-  const mediaDirectoryUrl = new URL(`../.data/media/${getDatabaseName(config.DATABASE_URL)}`, import.meta.url);
   return {
     settings: {
       hmacSecret: 'development',
@@ -34,7 +37,7 @@ export function createDevDependencies(config: z.infer<typeof devVariablesSchema>
     logger,
     database: createDatabase(config.DATABASE_URL, logger),
     mailer,
-    mediaStore: createDirectoryMediaStore(fileURLToPath(mediaDirectoryUrl)),
+    mediaStore: createDirectoryMediaStore(getMediaDirectory(config.DATABASE_URL)),
     calculateRoute: config.ROUTING_URL ? createValhallaClient(config.ROUTING_URL) : estimateRoute,
     transcribe: config.TRANSCRIPTION_URL
       ? createTranscriptionClient({ baseUrl: config.TRANSCRIPTION_URL, model: config.TRANSCRIPTION_MODEL })
