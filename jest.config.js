@@ -30,7 +30,7 @@ function createPhoneProject(platform) {
 
 module.exports = {
   // The first screen test of a file transforms the whole app.
-  testTimeout: 120_000,
+  testTimeout: 300_000,
   projects: [
     {
       displayName: 'logic',
