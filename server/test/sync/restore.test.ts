@@ -99,12 +99,12 @@ it("rebuilds a fleet from the records on the owner's phone", async () => {
   const items = [{ type: 'commission', sourceId: trip.id, amountCents: 45_000 }];
   const settlement = buildChange('settlement', { driverId: trip.data.driverId, status: 'closed', items });
   await pushApplied(owner, buildChange('entry', { tripId: trip.id }), settlement, buildDeletion(deletedEntry));
-  const held = await pullAllPages(owner);
+  const pullBeforeRestore = await pullAllPages(owner);
   await restoreBackup();
 
-  await pushBatch(owner, buildRecoveryChanges(held));
+  await pushBatch(owner, buildRecoveryChanges(pullBeforeRestore));
 
-  expect(listContents(await pullAllPages(owner))).toEqual(listContents(held));
+  expect(listContents(await pullAllPages(owner))).toEqual(listContents(pullBeforeRestore));
 });
 
 it.each([
@@ -116,10 +116,10 @@ it.each([
   const trip = await createTrip(truck, STARTED);
   await createBackup();
   await pushBatch(owner, [buildTruckChange(truck), buildEdit(trip, FINISHED)]);
-  const held = await pullAllPages(owner);
+  const pullBeforeRestore = await pullAllPages(owner);
   await restoreBackup();
 
-  await pushBatch(owner, buildRecoveryChanges(held));
+  await pushBatch(owner, buildRecoveryChanges(pullBeforeRestore));
 
   expect((await pullData(owner, truck)).odometerKm).toBe(100_600);
   expect(await pullType(owner, 'entry')).toMatchObject([{ data: { amountCents: 500_000 } }]);
@@ -158,10 +158,10 @@ it('serves a receipt that was uploaded after the backup', async () => {
   const { owner, createBackup, restoreBackup } = await createRestorableFleet();
   await createBackup();
   const { storageKey } = await attachTestFile(owner);
-  const held = await pullAllPages(owner);
+  const pullBeforeRestore = await pullAllPages(owner);
   await restoreBackup();
 
-  await pushBatch(owner, buildRecoveryChanges(held));
+  await pushBatch(owner, buildRecoveryChanges(pullBeforeRestore));
 
   expect((await owner.api.get(`/media/${storageKey}`)).status).toBe(200);
 });

@@ -29,11 +29,11 @@ export function createAlphabet(dictionaryText: string): Alphabet {
 }
 
 function findBestSymbol(frame: Float32Array, alphabet: Alphabet): { character: string; probability: number } {
-  let best = { character: '', probability: frame[BLANK_CLASS_INDEX]! + frame.at(-1)! };
+  let bestClass = { character: '', probability: frame[BLANK_CLASS_INDEX]! + frame.at(-1)! };
   for (const { classIndex, character } of alphabet.symbols) {
-    if (frame[classIndex]! > best.probability) best = { character, probability: frame[classIndex]! };
+    if (frame[classIndex]! > bestClass.probability) bestClass = { character, probability: frame[classIndex]! };
   }
-  return best;
+  return bestClass;
 }
 
 function getSeparator(neighbours: string, spaceProbability: number): string {

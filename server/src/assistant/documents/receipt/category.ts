@@ -30,8 +30,8 @@ export function chooseExpenseCategory(rows: Row[], type: DocumentType, merchant:
     categoryId: words.categoryId,
     score: new Set(itemText.match(words.items)).size + (foldedMerchant.match(words.merchant) ? MERCHANT_WEIGHT : 0),
   }));
-  const best = maxBy(scores, ({ score }) => score);
-  if (best && best.score > 0) return best.categoryId;
+  const bestCategory = maxBy(scores, ({ score }) => score);
+  if (bestCategory && bestCategory.score > 0) return bestCategory.categoryId;
   // Stations also sell meals and repairs, so their name decides last.
   return FUEL_STATION_PATTERN.test(foldedMerchant) || ARLA_PATTERN.test(itemText) ? 'fuel' : 'other';
 }

@@ -83,8 +83,10 @@ export function extractIssueDate(
       (keyYearMonth && date.startsWith(keyYearMonth) ? SCORES.inAccessKeyMonth : 0) +
       (date > today ? SCORES.future : 0),
   }));
-  const best = maxBy(candidates, ({ score }) => score);
-  if (!best || best.score <= SCORES.otherDate) return { date: null, time: null };
-  const time = best.datePrints.find((print) => print.time)?.time ?? findSeparateTime(rows, best.datePrints[0]!.row);
-  return { date: best.date, time };
+  const bestCandidate = maxBy(candidates, ({ score }) => score);
+  if (!bestCandidate || bestCandidate.score <= SCORES.otherDate) return { date: null, time: null };
+  const time =
+    bestCandidate.datePrints.find((print) => print.time)?.time ??
+    findSeparateTime(rows, bestCandidate.datePrints[0]!.row);
+  return { date: bestCandidate.date, time };
 }

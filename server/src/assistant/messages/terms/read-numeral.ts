@@ -55,16 +55,16 @@ export function readGroup(terms: Term[], index: number): NumeralReading | null {
 }
 
 function readDecimalGroup(terms: Term[], index: number): NumeralReading | null {
-  const whole = readGroup(terms, index);
-  if (!whole || !DECIMAL_POINT_WORDS.has(getSymbol(terms, whole.endIndex))) return whole;
+  const integerPart = readGroup(terms, index);
+  if (!integerPart || !DECIMAL_POINT_WORDS.has(getSymbol(terms, integerPart.endIndex))) return integerPart;
   let digits = '';
-  let endIndex = whole.endIndex + 1;
+  let endIndex = integerPart.endIndex + 1;
   if (['zero', 'oh'].includes(getSymbol(terms, endIndex))) [digits, endIndex] = ['0', endIndex + 1];
   for (let part = readGroup(terms, endIndex); part && digits.length < 2; part = readGroup(terms, endIndex)) {
     digits += Math.trunc(part.value);
     endIndex = part.endIndex;
   }
-  return digits ? { value: Number(`${Math.trunc(whole.value)}.${digits}`), endIndex } : whole;
+  return digits ? { value: Number(`${Math.trunc(integerPart.value)}.${digits}`), endIndex } : integerPart;
 }
 
 /** The index after "e meio" or "and a half" at `index`; null when those words are not there. */

@@ -53,7 +53,8 @@ const TRUCK_MODEL =
   createAlternation(`fh, fm, vm, nh, r, g, p, s, xf, mb, vw, axor, atego, actros, constellation, meteor,
   stralis, scania, volvo, mercedes, iveco, daf, cargo`);
 const TRUCK_MODEL_NUMBER = '(?:113|608|710|1113|1313|1513|1618|1620|1634|1935|1938|2544)';
-const NUMBERED_THING = createAlternation(`nota, nota fiscal, nf, nfe, cte, cupom, pedido, ordem, os, mesa, box, doca,
+const NUMBERED_ITEM_LABEL =
+  createAlternation(`nota, nota fiscal, nf, nfe, cte, cupom, pedido, ordem, os, mesa, box, doca,
   cabine, guiche, apto, lote, invoice, receipt, pump, dock, order, saida, final, exit`);
 const CHEAP_ITEM = String.raw`<\S+:(?:cafe|cafezinho|pingado|agua|pao|salgado|banho|coffee|water|shower)\S*>`;
 const IDENTIFIER = createAlternation(`numero, nr, senha, telefone, fone, zap, cpf, cnpj, cep, codigo, aro, ano,
@@ -138,7 +139,7 @@ export const ROLE_RULES: RoleRule[] = [
   {
     role: 'fallbackAmount',
     patterns: [
-      String.raw`(?<=(?:${TRUCK_MODEL}|${NUMBERED_THING}|<\S+:(?:quarto|room|praca|bomba|posto)>) ){integer}`,
+      String.raw`(?<=(?:${TRUCK_MODEL}|${NUMBERED_ITEM_LABEL}|<\S+:(?:quarto|room|praca|bomba|posto)>) ){integer}`,
       `(?<=(?:o|no|do|meu) )${TRUCK_MODEL_NUMBER}`,
     ],
   },
