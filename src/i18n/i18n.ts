@@ -2,6 +2,7 @@
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { LIMITS } from '@/api/generated/limits';
 import { english } from '@/translations/english';
 import { portuguese } from '@/translations/portuguese';
 
@@ -18,6 +19,13 @@ void i18n.use(initReactI18next).init({
   lng: 'pt-BR',
   fallbackLng: false,
   initAsync: false,
-  // Texts go to native views, never into HTML.
-  interpolation: { escapeValue: false },
+  interpolation: {
+    // Texts go to native views, never into HTML.
+    escapeValue: false,
+    // An error's text is looked up by its code alone, so no caller passes these.
+    defaultVariables: {
+      maxFileMegabytes: LIMITS.maxMediaBytes / (1024 * 1024),
+      maxReceiptCount: LIMITS.maxAttachmentsPerEntry,
+    },
+  },
 });
