@@ -12,6 +12,8 @@ export async function settleFleet({ devices }: Fleet): Promise<Set<string>> {
   for (const { phone, network } of devices) {
     network.setFault(undefined);
     await network.deliverDelayedRequests();
+    // Before the clock advances: after a schedule set it back, advancing could land inside a delete's Undo period.
+    await syncWithoutError(phone);
     phone.clockSkewMs += UNDO_HOLD_MS;
   }
   // The second pass delivers what the later phones pushed, and the third what that released.
