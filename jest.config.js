@@ -31,6 +31,8 @@ function createPhoneProject(platform) {
 module.exports = {
   // The first screen test of a file transforms the whole app.
   testTimeout: 300_000,
+  // Each screen test file loads the whole app. A limit also keeps a two-core machine from running every file in one process.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       displayName: 'logic',
