@@ -23,8 +23,11 @@ export const test = base.extend<Fixtures>({
   },
   captureScreen: async ({ page, locale }, provide) => {
     await provide(async (name, options = {}) => {
+      // A sheet that is resized while it opens stops short of its position.
+      await page.waitForTimeout(SETTLE_DELAY_MS);
       for (const { width, height } of VIEWPORTS) {
         await page.setViewportSize({ width, height: options.height ?? height });
+        await page.waitForTimeout(SETTLE_DELAY_MS);
         for (const colorScheme of ['dark', 'light'] as const) {
           await page.emulateMedia({ colorScheme });
           await page.waitForTimeout(SETTLE_DELAY_MS);
