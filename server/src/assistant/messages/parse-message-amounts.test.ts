@@ -7,6 +7,9 @@ describe('amount notation', () => {
     ['87.30', 8730],
     ['R$87,30', 8730],
     ['r$ 87,3', 8730],
+    ['3O reais', 3000],
+    ['1.5OO', 150000],
+    ['87,3o', 8730],
     ['3.000', 300000],
     ['3 mil', 300000],
     ['três mil', 300000],
@@ -162,5 +165,21 @@ describe('self-corrections', () => {
 
   it('keeps the unit of a corrected quantity', () => {
     expect(parseTestMessage('abasteci 300 litros, não, 320')).toMatchObject([{ liters: 320, amountCents: null }]);
+  });
+});
+
+describe('foreign currency', () => {
+  it.each(['almoço 20 dólares', 'paid 45 dollars for lunch', 'janta US$ 30', 'almocei por 9000 pesos'])(
+    'leaves the amount of "%s" empty',
+    (text) => {
+      expect(parseTestMessage(text)).toMatchObject([{ categoryId: 'food', amountCents: null }]);
+    },
+  );
+
+  it('keeps another entry of the message, in reais', () => {
+    expect(parseTestMessage('pedágio 40 reais e almoço 20 dólares')).toMatchObject([
+      { amountCents: 4000 },
+      { amountCents: null },
+    ]);
   });
 });

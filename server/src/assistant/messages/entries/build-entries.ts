@@ -23,6 +23,12 @@ function classifyGroup(terms: Term[], previous: Classification | undefined): Cla
   return isRepetition ? { kind: previous.kind, categoryId: previous.categoryId } : { kind, categoryId: 'other' };
 }
 
+const FOREIGN_CURRENCY = /\b(?:d[oó]lar(?:es)?|dollars?|usd|euros|pesos|guaranis|guaran[ií]es)\b|\bus?\$/i;
+
+function hasForeignCurrency(terms: Term[], text: string): boolean {
+  return FOREIGN_CURRENCY.test(text.slice(terms[0]?.start, terms.at(-1)?.end));
+}
+
 function isPlausibleAmount(
   amountCents: number | null,
   categoryId: Classification['categoryId'],
@@ -44,10 +50,11 @@ export function buildEntries(groups: Term[][], text: string): ExtractedEntry[] {
     const amountCents = calculateAmountCents(terms);
     if (!isStatement(terms, amountCents)) continue;
     const { kind, categoryId } = classifyGroup(terms, entries.at(-1));
+    const isAmountUsable = isPlausibleAmount(amountCents, categoryId, terms) && !hasForeignCurrency(terms, text);
     entries.push({
       kind,
       categoryId,
-      amountCents: isPlausibleAmount(amountCents, categoryId, terms) ? amountCents : null,
+      amountCents: isAmountUsable ? amountCents : null,
       date: dates[index] ?? null,
       time: filterTerms(terms, 'time')[0]?.time ?? null,
       city: cities[index] ?? null,

@@ -30,6 +30,13 @@ const TOKEN_PATTERNS = [
 const joinSources = (patterns: RegExp[]): string => patterns.map((pattern) => pattern.source).join('|');
 const TOKEN_PATTERN = new RegExp(`(?<code>${joinSources(CODE_PATTERNS)})|${joinSources(TOKEN_PATTERNS)}`, 'giu');
 
+/** A numeral with the letter O for a zero: "3O", "1.5OO". A lone "2o" is an ordinal, unless reais follow. */
+const NUMERAL_WITH_LETTER_O = /\b(?!\do\b(?! reais))\d[\d.,]*[oO][\doO]*(?:[.,][\doO]+)*(?![\p{Letter}\d])/gu;
+
+function restoreZeros(text: string): string {
+  return text.replace(NUMERAL_WITH_LETTER_O, (numeral) => numeral.replace(/o/gi, '0'));
+}
+
 function createTokenSymbol(source: string): string {
   const folded = foldText(source).replace(/['’ ]/g, '');
   return ABBREVIATIONS.get(folded) ?? folded;
@@ -37,7 +44,7 @@ function createTokenSymbol(source: string): string {
 
 /** Splits `text` into words, numerals and punctuation. Drops emoji, hyphens, hesitations and stuttered words. */
 export function tokenizeText(text: string): Term[] {
-  const tokens = [...text.matchAll(TOKEN_PATTERN)].map((match): Term => {
+  const tokens = [...restoreZeros(text).matchAll(TOKEN_PATTERN)].map((match): Term => {
     const [source] = match;
     const symbol = match.groups?.code ? '<code>' : createTokenSymbol(source);
     return { type: 'word', symbol, source, start: match.index, end: match.index + source.length };
